@@ -1,0 +1,4 @@
+export * from './lockers';
+export * from './merchants';
+export * from './points';
+export * from './users';

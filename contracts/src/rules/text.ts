@@ -1,0 +1,32 @@
+// Letters that Unicode does not decompose into a base letter and a mark, and the apostrophe that iOS types.
+const SEARCH_EQUIVALENTS: Record<string, string> = {
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  '’': "'",
+};
+
+/** Removes case, accents and repeated white space. Apply it to both the query and the searched text. */
+export function foldSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[łøđıßæœ’]/g, (character) => SEARCH_EQUIVALENTS[character] ?? character)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the first letters of the first and last words: "MG" for "Marta García". */
+export function getInitials(name: string): string {
+  const letters = name
+    .normalize('NFC')
+    .split(/\s+/)
+    .flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  const initials = letters.length > 2 ? [letters[0], letters.at(-1)] : letters;
+  return initials.join('').toUpperCase();
+}
