@@ -1,0 +1,11 @@
+export { type Bounds, getBoundsAround, getEnclosingBounds } from './bounds';
+export { TILESET } from './bundledTileset';
+export { type Box, layOutLabels, type PositionedLabel } from './labels';
+export * from './pins';
+export * from './points';
+export * from './scale';
+export * from './search';
+export { listShapes } from './shapes';
+export { LABEL_STYLES, MAP_COLORS } from './style';
+export { formatCredits } from './tileset';
+export * from './viewport';
