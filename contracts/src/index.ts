@@ -1,4 +1,5 @@
 export * from './brand';
+export * from './embedSnippet';
 export * from './errors';
 export * from './rules/codes';
 export * from './rules/contacts';
