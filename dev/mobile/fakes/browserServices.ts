@@ -1,0 +1,20 @@
+import type { Services } from '@/context/services';
+import { clipboard } from '@/lib/device/clipboard';
+import { showSnackbar } from '@/store/snackbar';
+
+/** Stand-ins for the device services that the browser preview lacks. */
+export const browserServices: Partial<Services> = {
+  display: { keepBright: () => () => undefined },
+  haptics: { playTap: () => undefined, playSuccess: () => undefined, playError: () => undefined },
+  linking: {
+    openUrl: (url) => Promise.resolve(window.open(url) !== null),
+    openSystemSettings: () => Promise.resolve(false),
+  },
+  shareSheet: {
+    shareText: async (message) => {
+      const isCopied = await clipboard.copyText(message);
+      showSnackbar(`The preview has no share sheet. Copied instead:\n${message}`, 'info');
+      return isCopied;
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export { SignInFootnote } from './SignInFootnote';
+export { SignOutBanner } from './SignOutBanner';
+export { Welcome, WelcomeBackdrop } from './Welcome';

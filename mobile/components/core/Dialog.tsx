@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { ScreenScrollView } from './ScreenScrollView';
+import { COLORS, RADII, SPACING } from '@/constants/design';
+
+interface DialogProps {
+  isVisible: boolean;
+  icon: IconName;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isDestructive?: boolean;
+  isPending?: boolean;
+  isConfirmDisabled?: boolean;
+  /** Fields or a banner, below the message. */
+  children?: ReactNode;
+}
+
+export function Dialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+  isDestructive,
+  isPending,
+  isConfirmDisabled,
+  children,
+}: DialogProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  function handleRequestClose(): void {
+    if (!isPending) {
+      onCancel();
+    }
+  }
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={handleRequestClose}
+    >
+      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+          <View onAccessibilityEscape={handleRequestClose} style={styles.card}>
+            <ScreenScrollView>
+              <View style={styles.heading}>
+                <IconTile icon={icon} size={52} color={isDestructive ? COLORS.dangerText : COLORS.selection} />
+                <AppText role="heading" variant="heading" align="center">
+                  {title}
+                </AppText>
+              </View>
+              {message !== undefined && (
+                <AppText color={COLORS.secondaryText} align="center">
+                  {message}
+                </AppText>
+              )}
+              {children}
+            </ScreenScrollView>
+            <View style={styles.buttons}>
+              <ButtonRow>
+                <Button
+                  label={cancelLabel}
+                  variant="secondary"
+                  size="medium"
+                  isDisabled={isPending}
+                  onPress={onCancel}
+                  style={styles.button}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant={isDestructive ? 'danger' : 'primary'}
+                  size="medium"
+                  isPending={isPending}
+                  isDisabled={isConfirmDisabled}
+                  onPress={onConfirm}
+                  style={styles.button}
+                />
+              </ButtonRow>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: COLORS.backdrop },
+  keyboardArea: { flex: 1, justifyContent: 'center' },
+  card: {
+    flexShrink: 1,
+    margin: SPACING.screen,
+    overflow: 'hidden',
+    borderRadius: RADII.panel,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.raisedLow,
+  },
+  heading: { alignItems: 'center', gap: SPACING.md, marginTop: SPACING.stack },
+  buttons: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
+  button: { minHeight: 48 },
+});

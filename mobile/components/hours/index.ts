@@ -1,0 +1,2 @@
+export { OpenStateText } from './OpenStateText';
+export { WeeklyHours } from './WeeklyHours';

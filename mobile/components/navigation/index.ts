@@ -1,0 +1,4 @@
+export { CrashScreen } from './CrashScreen';
+export { NAVIGATION_THEME } from './navigationTheme';
+export { RoleTabs } from './RoleTabs';
+export { SessionSync } from './SessionSync';

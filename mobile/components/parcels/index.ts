@@ -1,0 +1,3 @@
+export { ParcelCounts } from './ParcelCounts';
+export { ParcelDetail } from './ParcelDetail';
+export { ParcelList } from './ParcelList';

@@ -1,0 +1,30 @@
+import { createContext, use } from 'react';
+import type { Clipboard } from '@/lib/device/clipboard';
+import type { Connectivity } from '@/lib/device/connectivity';
+import type { Display } from '@/lib/device/display';
+import type { Haptics } from '@/lib/device/haptics';
+import type { Linking } from '@/lib/device/linking';
+import type { PushGateway } from '@/lib/device/pushGateway';
+import type { ShareSheet } from '@/lib/device/shareSheet';
+
+/** Everything outside the app that it depends on. Each entry point chooses the implementations. */
+export interface Services {
+  apiUrl: string;
+  clipboard: Clipboard;
+  connectivity: Connectivity;
+  display: Display;
+  haptics: Haptics;
+  linking: Linking;
+  pushGateway: PushGateway;
+  shareSheet: ShareSheet;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside AppProviders');
+  }
+  return services;
+}

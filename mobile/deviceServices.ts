@@ -1,0 +1,19 @@
+import type { Services } from '@/context/services';
+import { clipboard } from '@/lib/device/clipboard';
+import { connectivity } from '@/lib/device/connectivity';
+import { display } from '@/lib/device/display';
+import { haptics } from '@/lib/device/haptics';
+import { linking } from '@/lib/device/linking';
+import { disabledPushGateway } from '@/lib/device/pushGateway';
+import { shareSheet } from '@/lib/device/shareSheet';
+
+/** The implementations that run on a phone. */
+export const deviceServices: Omit<Services, 'apiUrl'> = {
+  clipboard,
+  connectivity,
+  display,
+  haptics,
+  linking,
+  pushGateway: disabledPushGateway,
+  shareSheet,
+};

@@ -1,0 +1,20 @@
+import { formatCode, formatLocalDay, type Parcel } from '@cornerpost/contracts';
+import { formatAddress } from './format';
+
+/** `parcel` must be ready. It stays collectable after its deadline, until the point returns it. */
+export function formatDeadline({ pickupDeadline, point }: Parcel, now: Date): string {
+  return pickupDeadline && now < new Date(pickupDeadline)
+    ? `Collect by ${formatLocalDay(pickupDeadline, point.timezone)}`
+    : 'Overdue: collect it now';
+}
+
+/** Everything that another person needs to collect the parcel. */
+export function formatPickupInstructions(parcel: Parcel, code: string): string {
+  return [
+    `Cornerpost pickup code: ${formatCode(code)}`,
+    `Parcel from ${parcel.merchantName}`,
+    `${parcel.point.name}, ${formatAddress(parcel.point)}`,
+    formatDeadline(parcel, new Date()),
+    ...(parcel.requireId ? ['Bring an ID document'] : []),
+  ].join('\n');
+}
