@@ -1,3 +1,4 @@
+export * from './audit';
 export * from './lockers';
 export * from './merchants';
 export * from './points';

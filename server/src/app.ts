@@ -1,0 +1,67 @@
+import type { OpenAPIHono } from '@hono/zod-openapi';
+import type { Dependencies } from './dependencies';
+import { DomainError } from './errors';
+import type { AppEnv } from './http/context';
+import { sendErrorResponse } from './http/errorResponse';
+import { serveOpenApiDocument } from './http/openApi';
+import { createRouter } from './http/router';
+import { createRequestContext } from './middleware/requestContext';
+import { requireForwardedHttps, setSecurityHeaders } from './middleware/security';
+import { accountRoutes } from './modules/accounts/routes';
+import { apiKeyRoutes } from './modules/api-keys/routes';
+import { authRoutes } from './modules/auth/routes';
+import { handoverRoutes } from './modules/handovers/routes';
+import { healthRoutes } from './modules/health/routes';
+import { historyRoutes } from './modules/history/routes';
+import { idDocumentRoutes } from './modules/id-documents/routes';
+import { inventoryRoutes } from './modules/inventory/routes';
+import { lockerRoutes } from './modules/lockers/routes';
+import { merchantRoutes } from './modules/merchants/routes';
+import { parcelRoutes } from './modules/parcels/routes';
+import { pointAdminRoutes } from './modules/points/adminRoutes';
+import { pointRoutes } from './modules/points/routes';
+import { receiptRoutes } from './modules/receipts/routes';
+import { roleRoutes } from './modules/roles/routes';
+import { shipmentRoutes } from './modules/shipments/routes';
+import { userRoutes } from './modules/users/routes';
+import { walkingRoutes } from './modules/walking/routes';
+import { webBuildRoutes } from './pages/webBuild';
+
+const ROUTERS = [
+  shipmentRoutes,
+  pointRoutes,
+  apiKeyRoutes,
+  authRoutes,
+  userRoutes,
+  accountRoutes,
+  parcelRoutes,
+  walkingRoutes,
+  receiptRoutes,
+  handoverRoutes,
+  idDocumentRoutes,
+  inventoryRoutes,
+  historyRoutes,
+  pointAdminRoutes,
+  lockerRoutes,
+  merchantRoutes,
+  roleRoutes,
+  healthRoutes,
+  webBuildRoutes,
+];
+
+export function createApp(deps: Dependencies): OpenAPIHono<AppEnv> {
+  const app = createRouter();
+  app.use(createRequestContext(deps), setSecurityHeaders);
+  if (deps.config.transport.mode === 'proxy') {
+    app.use(requireForwardedHttps);
+  }
+
+  for (const router of ROUTERS) {
+    app.route('/', router);
+  }
+  serveOpenApiDocument(app);
+
+  app.notFound((c) => sendErrorResponse(new DomainError('not_found', 'No route matches this method and path'), c));
+  app.onError(sendErrorResponse);
+  return app;
+}

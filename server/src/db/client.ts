@@ -1,0 +1,86 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { DomainError } from '../errors';
+import { isTransientConflict } from './errors';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+/** Either the pool or an open transaction. */
+export type Executor = NodePgDatabase;
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+const REQUEST_POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 3000;
+const MAX_TRANSACTION_ATTEMPTS = 5;
+
+// One Drizzle instance per connection, so that prepared queries can be reused across its transactions.
+const transactionByClient = new WeakMap<pg.PoolClient, Transaction>();
+
+export function createPool(databaseUrl: string, logger: Logger, size: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection lost');
+  pool.on('error', logConnectionError);
+  // The pool listens only on idle clients. An unhandled error on a checked-out client would end the process.
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  return drizzle(createPool(databaseUrl, logger, REQUEST_POOL_SIZE), DRIZZLE_OPTIONS);
+}
+
+async function runTransactionOnce<T>(db: Database, callback: (tx: Transaction) => Promise<T>): Promise<T> {
+  const client = await db.$client.connect();
+  const tx = transactionByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  transactionByClient.set(client, tx);
+  let isConnectionBroken = false;
+  try {
+    await client.query('begin');
+    const result = await callback(tx);
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
+/**
+ * Use this instead of `db.transaction`, under which prepared statements would be rebuilt every time.
+ * It runs `callback` again after a transient conflict, so `callback` must have no effect outside the database.
+ */
+export async function runTransaction<T>(db: Database, callback: (tx: Transaction) => Promise<T>): Promise<T> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await runTransactionOnce(db, callback);
+    } catch (error) {
+      if (!isTransientConflict(error) || attempt === MAX_TRANSACTION_ATTEMPTS) {
+        throw error;
+      }
+    }
+  }
+}
+
+/**
+ * Like `runTransaction`, but an error that `callback` returns is thrown after the commit.
+ * Throwing it inside would roll back the count of the failed attempt.
+ */
+export async function runCountedAttempt<T>(
+  db: Database,
+  callback: (tx: Transaction) => Promise<T | DomainError>,
+): Promise<T> {
+  const result = await runTransaction(db, callback);
+  if (result instanceof DomainError) {
+    throw result;
+  }
+  return result;
+}

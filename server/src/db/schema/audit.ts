@@ -1,0 +1,20 @@
+import type { AuditAction } from '@cornerpost/contracts/admin';
+import { bigint, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { WITH_TIMEZONE } from './columns';
+import { users } from './users';
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    sequenceNo: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Null for a change made on the command line. */
+    actorUserId: uuid().references(() => users.id),
+    action: text().$type<AuditAction>().notNull(),
+    targetId: uuid(),
+    /** Ids, counts, roles and field names; never personal data. */
+    details: jsonb().$type<Record<string, unknown>>().notNull().default({}),
+    at: timestamp(WITH_TIMEZONE).notNull(),
+  },
+  (table) => [uniqueIndex().on(table.sequenceNo)],
+);

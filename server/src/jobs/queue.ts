@@ -1,0 +1,24 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { JobHelpers } from 'graphile-worker';
+import type { Dependencies } from '../dependencies';
+
+/** The payload of each job. Payloads hold ids, never personal data. */
+export interface JobPayloads {
+  erase_expired_data: unknown;
+}
+
+export type JobName = keyof JobPayloads;
+
+export type JobHandler<Name extends JobName> = (
+  deps: Dependencies,
+  payload: JobPayloads[Name],
+  helpers: JobHelpers,
+) => Promise<void>;
+
+/**
+ * Builds the SQL call that queues a job. Select it in the transaction of the change that the job follows,
+ * so that both commit or neither does. Without `runAt` the job is due at once.
+ */
+export function buildAddJobCall(name: JobName, payload: SQLWrapper, runAt: SQLWrapper = sql`null`): SQL {
+  return sql`(graphile_worker.add_job(${name}, ${payload}, run_at => ${runAt})).id`;
+}

@@ -1,0 +1,32 @@
+import { MAX_ID_PHOTO_BYTES } from '@cornerpost/contracts';
+import sharp from 'sharp';
+import { DomainError } from '../../errors';
+
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const MAX_INPUT_PIXELS = 50_000_000;
+const MAX_STORED_EDGE_PIXELS = 1600;
+
+// Each photo is decoded once, so the operation cache would only keep IDs in memory.
+sharp.cache(false);
+
+/** Re-encodes the photo. That removes its metadata and, unlike reading the header, detects a truncated file. */
+export async function sanitizeIdPhoto(base64Photo: string): Promise<Buffer> {
+  const photo = Buffer.from(base64Photo, 'base64');
+  if (photo.length > MAX_ID_PHOTO_BYTES) {
+    throw new DomainError('payload_too_large', `photo has ${photo.length} bytes; the limit is ${MAX_ID_PHOTO_BYTES}`);
+  }
+  if (!photo.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
+    throw new DomainError('invalid_photo', 'photo is not a JPEG');
+  }
+  try {
+    return await sharp(photo, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
+      .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .jpeg({ quality: 75 })
+      .toBuffer();
+  } catch {
+    throw new DomainError(
+      'invalid_photo',
+      `photo is a truncated or damaged JPEG, or exceeds ${MAX_INPUT_PIXELS} pixels`,
+    );
+  }
+}

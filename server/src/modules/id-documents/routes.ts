@@ -1,0 +1,32 @@
+import { idParamsSchema } from '@cornerpost/contracts';
+import { createRouter, defineRoute } from '../../http/router';
+import { hasAdminAccess } from '../../middleware/access';
+import { viewIdPhoto } from './service';
+
+export const idDocumentRoutes = createRouter();
+
+idDocumentRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/handovers/{id}/photo',
+    access: 'operatorOrAdmin',
+    operationId: 'viewIdPhoto',
+    summary: 'View the ID photo of a hand-over',
+    request: { params: idParamsSchema },
+    responses: {
+      200: {
+        description: 'The photo. Each view is audited.',
+        content: { 'image/jpeg': { schema: { type: 'string', format: 'binary' } } },
+      },
+    },
+  }),
+  async (c) => {
+    const { userId, pointId } = c.var.session;
+    const photo = await viewIdPhoto(
+      c.var.deps,
+      { userId, pointId, isAdmin: hasAdminAccess(c) },
+      c.req.valid('param').id,
+    );
+    return c.body(new Uint8Array(photo), 200, { 'Content-Type': 'image/jpeg' });
+  },
+);

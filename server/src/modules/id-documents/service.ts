@@ -1,0 +1,70 @@
+import { addFullDays, ID_RETENTION_DAYS } from '@cornerpost/contracts';
+import type { Transaction } from '../../db/client';
+import type { Dependencies } from '../../dependencies';
+import { DomainError } from '../../errors';
+import { decryptBytes, encryptBytes } from '../../secrets';
+import { recordAuditEntry } from '../audit/service';
+import {
+  deleteDocumentsRecordedBefore,
+  deleteShipmentDocuments,
+  insertDocument,
+  selectPhotoRecordedAfter,
+} from './queries';
+
+export { sanitizeIdPhoto } from './photo';
+
+interface IdDocument {
+  shipmentId: string;
+  handoverId?: string;
+  idNumber?: string | null;
+  /** The output of `sanitizeIdPhoto`. */
+  photo?: Buffer;
+}
+
+interface PhotoViewer {
+  userId: string;
+  pointId: string | null;
+  isAdmin: boolean;
+}
+
+export async function storeIdDocument(
+  { config, clock }: Dependencies,
+  tx: Transaction,
+  { shipmentId, handoverId, idNumber, photo }: IdDocument,
+): Promise<void> {
+  await insertDocument(tx, {
+    shipmentId,
+    handoverId,
+    encryptedNumber: idNumber ? encryptBytes(config.keys.idDocument, Buffer.from(idNumber), shipmentId) : null,
+    encryptedPhoto: photo ? encryptBytes(config.keys.idDocument, photo, shipmentId) : null,
+    recordedAt: clock.now(),
+  });
+}
+
+/** Returns the JPEG to an admin or an operator of the hand-over's point, and audits the view. */
+export async function viewIdPhoto(
+  { db, config, clock }: Dependencies,
+  viewer: PhotoViewer,
+  handoverId: string,
+): Promise<Buffer> {
+  const at = clock.now();
+  const row = await selectPhotoRecordedAfter(db, handoverId, addFullDays(at, -ID_RETENTION_DAYS));
+  if (!row?.encryptedPhoto || !(viewer.isAdmin || viewer.pointId === row.pointId)) {
+    throw new DomainError('not_found', `The ID photo of handover ${handoverId} was not found`);
+  }
+  await recordAuditEntry(db, {
+    action: 'shipment.id_photo_viewed',
+    actorUserId: viewer.userId,
+    targetId: row.shipmentId,
+    at,
+  });
+  return decryptBytes(config.keys.idDocument, row.encryptedPhoto, row.shipmentId);
+}
+
+export async function eraseIdDocuments(tx: Transaction, shipmentIds: string[]): Promise<void> {
+  await deleteShipmentDocuments(tx, shipmentIds);
+}
+
+export async function eraseExpiredIdDocuments({ db, clock }: Dependencies): Promise<void> {
+  await deleteDocumentsRecordedBefore(db, addFullDays(clock.now(), -ID_RETENTION_DAYS));
+}

@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto';
+import { CODE_LENGTH } from '@cornerpost/contracts';
+import { computeHmac, hashToken, type Keys } from '../../secrets';
+
+const NONCE_BYTES = 16;
+const PICKUP_TOKEN_BYTES = 18;
+
+/** What the database holds of a pickup code and link. Without the keys it reveals neither. */
+export interface PickupSecrets {
+  pickupNonce: Buffer;
+  pickupCodeHash: Buffer;
+  pickupTokenHash: Buffer;
+}
+
+export function derivePickupCode(keys: Keys, pickupNonce: Buffer): string {
+  // Reducing 64 bits modulo 10^6 has a negligible bias.
+  const digits = computeHmac(keys.pickupCode, pickupNonce).readBigUInt64BE() % BigInt(10 ** CODE_LENGTH);
+  return String(digits).padStart(CODE_LENGTH, '0');
+}
+
+/** The token in the private pickup link. Look it up by `hashToken`. */
+export function derivePickupToken(keys: Keys, pickupNonce: Buffer): string {
+  return computeHmac(keys.pickupToken, pickupNonce).subarray(0, PICKUP_TOKEN_BYTES).toString('base64url');
+}
+
+export function hashPickupCode(keys: Keys, pointId: string, code: string): Buffer {
+  return computeHmac(keys.pickupCodeHash, `${pointId}:${code}`);
+}
+
+/** If the point already has this code, a unique index refuses it and `runTransaction` starts again. */
+export function generatePickupSecrets(keys: Keys, pointId: string): PickupSecrets {
+  const pickupNonce = randomBytes(NONCE_BYTES);
+  return {
+    pickupNonce,
+    pickupCodeHash: hashPickupCode(keys, pointId, derivePickupCode(keys, pickupNonce)),
+    pickupTokenHash: hashToken(derivePickupToken(keys, pickupNonce)),
+  };
+}

@@ -1,0 +1,47 @@
+import type { Contact } from '@cornerpost/contracts';
+import type { Transaction } from '../../db/client';
+import { lockContactsShared } from '../users/service';
+import {
+  clearRecipient,
+  clearRecipientContact,
+  selectContactHoldersForShare,
+  updateRecipientUser,
+  type RecipientContacts,
+} from './queries';
+
+/** Finds the account to which a shipment links. The e-mail takes precedence over the phone number. */
+export async function findRecipientUserId(tx: Transaction, contacts: RecipientContacts): Promise<string | null> {
+  // Without this lock, a concurrent first sign-in and this transaction would each miss the other's new row.
+  await lockContactsShared(
+    tx,
+    [contacts.recipientEmail, contacts.recipientPhone].filter((value) => value !== null),
+  );
+  const holders = await selectContactHoldersForShare(tx, contacts);
+  const emailHolder = holders.find(({ email }) => email === contacts.recipientEmail);
+  return (emailHolder ?? holders[0])?.id ?? null;
+}
+
+/** Links the shipments sent to a verified contact, except those that already belong to an account. */
+export async function linkParcels(tx: Transaction, contact: Contact, userId: string): Promise<void> {
+  await updateRecipientUser(tx, contact, { fromUserId: null, toUserId: userId });
+}
+
+export async function transferParcels(
+  tx: Transaction,
+  contact: Contact,
+  fromUserId: string,
+  toUserId: string,
+): Promise<void> {
+  await updateRecipientUser(tx, contact, { fromUserId, toUserId });
+}
+
+/** Removes the user's name and contacts from every shipment. Returns the ids of the user's own shipments. */
+export async function anonymizeRecipient(tx: Transaction, userId: string, contacts: Contact[]): Promise<string[]> {
+  for (const contact of contacts) {
+    // An account that an admin created has unlinked parcels until its first sign-in.
+    await linkParcels(tx, contact, userId);
+    // A shipment with two contacts can hold this one and belong to another account.
+    await clearRecipientContact(tx, contact);
+  }
+  return clearRecipient(tx, userId);
+}

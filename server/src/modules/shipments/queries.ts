@@ -1,0 +1,104 @@
+import type { NewShipment, Shipment, ShipmentListQuery } from '@cornerpost/contracts';
+import { and, desc, eq } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/client';
+import { matchRowsAfterCursor } from '../../db/pagination';
+import { merchants, points, shipments } from '../../db/schema';
+import { matchSearchWords } from '../../db/search';
+import { eventsSelection } from '../../db/selections';
+import { bindColumns, bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
+
+export interface ShipmentRow extends Omit<Shipment, 'trackingUrl' | 'createdAt'> {
+  shareToken: string;
+  createdAt: Date;
+}
+
+interface NewShipmentRow extends NewShipment {
+  id: string;
+  trackingNo: string;
+  shareToken: string;
+  merchantId: string;
+  recipientUserId: string | null;
+  createdAt: Date;
+}
+
+const shipmentSelection = {
+  id: shipments.id,
+  trackingNo: shipments.trackingNo,
+  orderRef: shipments.orderRef,
+  recipientName: shipments.recipientName,
+  recipientPhone: shipments.recipientPhone,
+  recipientEmail: shipments.recipientEmail,
+  pointId: shipments.pointId,
+  pointName: points.name,
+  pointAddress: points.address,
+  pointCity: points.city,
+  size: shipments.size,
+  requireId: shipments.requireId,
+  status: shipments.status,
+  shareToken: shipments.shareToken,
+  createdAt: shipments.createdAt,
+  events: eventsSelection,
+};
+
+const selectShipmentStatement = prepareStatement('select_shipment', (db) =>
+  db
+    .select(shipmentSelection)
+    .from(shipments)
+    .innerJoin(points, eq(points.id, shipments.pointId))
+    .where(and(eq(shipments.id, bindParameter('shipmentId')), eq(shipments.merchantId, bindParameter('merchantId')))),
+);
+
+export async function selectShipment(
+  db: Executor,
+  merchantId: string,
+  shipmentId: string,
+): Promise<ShipmentRow | undefined> {
+  const [shipment] = await selectShipmentStatement(db, { merchantId, shipmentId });
+  return shipment;
+}
+
+// Not prepared: the best plan depends on how common the searched words are.
+export function selectShipmentPage(db: Executor, merchantId: string, query: ShipmentListQuery): Promise<ShipmentRow[]> {
+  return db
+    .select(shipmentSelection)
+    .from(shipments)
+    .innerJoin(points, eq(points.id, shipments.pointId))
+    .where(
+      and(
+        eq(shipments.merchantId, merchantId),
+        query.status && eq(shipments.status, query.status),
+        matchSearchWords(shipments.searchText, query.search),
+        matchRowsAfterCursor(shipments, query.cursor),
+      ),
+    )
+    .orderBy(desc(shipments.sequenceNo))
+    .limit(query.limit + 1);
+}
+
+const selectActiveFlagsStatement = prepareStatement('select_merchant_and_point_active', (db) =>
+  db
+    .select({ isMerchantActive: merchants.active, isPointActive: points.active })
+    .from(merchants)
+    .leftJoin(points, eq(points.id, bindParameter('pointId')))
+    .where(eq(merchants.id, bindParameter('merchantId'))),
+);
+
+/** `isPointActive` is null when the point does not exist. */
+export async function selectActiveFlags(
+  tx: Transaction,
+  merchantId: string,
+  pointId: string,
+): Promise<{ isMerchantActive: boolean; isPointActive: boolean | null }> {
+  return getOnlyRow(await selectActiveFlagsStatement(tx, { merchantId, pointId }));
+}
+
+const insertShipmentStatement = prepareStatement('insert_shipment', (db) =>
+  db.insert(shipments).values({
+    ...bindColumns('id', 'trackingNo', 'shareToken', 'merchantId', 'orderRef', 'pointId', 'size', 'requireId'),
+    ...bindColumns('recipientName', 'recipientPhone', 'recipientEmail', 'recipientUserId', 'createdAt'),
+  }),
+);
+
+export async function insertShipment(tx: Transaction, shipment: NewShipmentRow): Promise<void> {
+  await insertShipmentStatement(tx, shipment);
+}

@@ -1,0 +1,111 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  TRACKING_NO_ALPHABET,
+  TRACKING_NO_LENGTH,
+  type NewShipment,
+  type Page,
+  type Shipment,
+  type ShipmentListQuery,
+} from '@cornerpost/contracts';
+import type { MerchantCaller } from '../../callers';
+import { runTransaction, type Transaction } from '../../db/client';
+import { createPage } from '../../db/pagination';
+import type { Dependencies } from '../../dependencies';
+import { DomainError, requireFound } from '../../errors';
+import { generateToken } from '../../secrets';
+import { claimIdempotencyKey } from '../idempotency/service';
+import { findRecipientUserId } from '../recipients/service';
+import { lockShipmentById, recordCreation, transitionShipment } from '../transitions/service';
+import { insertShipment, selectActiveFlags, selectShipment, selectShipmentPage, type ShipmentRow } from './queries';
+
+function generateTrackingNo(): string {
+  return Array.from(
+    { length: TRACKING_NO_LENGTH },
+    () => TRACKING_NO_ALPHABET[randomInt(TRACKING_NO_ALPHABET.length)],
+  ).join('');
+}
+
+function toShipment({ config }: Dependencies, { shareToken, createdAt, ...row }: ShipmentRow): Shipment {
+  return { ...row, trackingUrl: `${config.publicUrl}/track/${shareToken}`, createdAt: createdAt.toISOString() };
+}
+
+export async function getShipment(deps: Dependencies, merchantId: string, shipmentId: string): Promise<Shipment> {
+  return toShipment(
+    deps,
+    requireFound(await selectShipment(deps.db, merchantId, shipmentId), `shipment ${shipmentId}`),
+  );
+}
+
+export async function listShipments(
+  deps: Dependencies,
+  merchantId: string,
+  query: ShipmentListQuery,
+): Promise<Page<Shipment>> {
+  const rows = await selectShipmentPage(deps.db, merchantId, query);
+  return createPage(
+    rows.map((row) => toShipment(deps, row)),
+    query.limit,
+  );
+}
+
+async function assertAcceptsShipments(tx: Transaction, merchantId: string, pointId: string): Promise<void> {
+  const { isMerchantActive, isPointActive } = await selectActiveFlags(tx, merchantId, pointId);
+  if (!isMerchantActive) {
+    throw new DomainError('merchant_inactive', `merchant ${merchantId} is inactive`);
+  }
+  if (!requireFound(isPointActive, `point ${pointId}`)) {
+    throw new DomainError('point_inactive', `point ${pointId} is inactive`);
+  }
+}
+
+export async function createShipment(
+  deps: Dependencies,
+  { merchantId, userId }: MerchantCaller,
+  input: NewShipment,
+  idempotencyKey?: string,
+): Promise<Shipment> {
+  const shipmentId = await runTransaction(deps.db, async (tx) => {
+    const id = randomUUID();
+    const replayedId = await claimIdempotencyKey(deps, tx, {
+      key: idempotencyKey,
+      callerId: userId ?? merchantId,
+      request: { operation: 'createShipment', input },
+      resourceId: id,
+    });
+    if (replayedId) {
+      return replayedId;
+    }
+
+    await assertAcceptsShipments(tx, merchantId, input.pointId);
+    const shipment = {
+      ...input,
+      id,
+      merchantId,
+      trackingNo: generateTrackingNo(),
+      shareToken: generateToken(),
+      recipientUserId: await findRecipientUserId(tx, input),
+      createdAt: deps.clock.now(),
+    };
+    await insertShipment(tx, shipment);
+    await recordCreation(tx, shipment, userId);
+    return id;
+  });
+  return getShipment(deps, merchantId, shipmentId);
+}
+
+/** Dispatches or cancels. Repeating the last transition changes nothing, so a client can retry it. */
+export async function changeShipmentStatus(
+  deps: Dependencies,
+  { merchantId, userId }: MerchantCaller,
+  shipmentId: string,
+  to: 'in_transit' | 'cancelled',
+): Promise<Shipment> {
+  await runTransaction(deps.db, async (tx) => {
+    const row = await lockShipmentById(tx, shipmentId);
+    const shipment = requireFound(row?.merchantId === merchantId ? row : null, `shipment ${shipmentId}`);
+    if (shipment.status !== to) {
+      await transitionShipment(deps, tx, shipment, { to, actorUserId: userId });
+    }
+  });
+  return getShipment(deps, merchantId, shipmentId);
+}

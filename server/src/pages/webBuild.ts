@@ -1,0 +1,57 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import type { MiddlewareHandler } from 'hono';
+import { compress } from 'hono/compress';
+import { createRouter } from '../http/router';
+import { ACCESS_MIDDLEWARE } from '../middleware/access';
+import { buildContentSecurityPolicy } from '../middleware/security';
+import { WEB_BUILD_DIRECTORY } from '../paths';
+
+const APPLICATION_DIRECTIVES = {
+  'script-src': "'self'",
+  'style-src': "'self'",
+  'font-src': "'self'",
+  'connect-src': "'self'",
+  'img-src': "'self' data: blob:",
+};
+
+function serveBuildFile(headers: Record<string, string>, path?: string): MiddlewareHandler {
+  const serveFile = serveStatic({ root: WEB_BUILD_DIRECTORY, path });
+  return async (c, next) => {
+    const response = await serveFile(c, next);
+    // Only a file that exists gets the headers: a 404 must not be cached.
+    for (const [name, value] of Object.entries(headers)) {
+      response?.headers?.set(name, value);
+    }
+    return response;
+  };
+}
+
+/** Serves the built back office and embeddable map. */
+export const webBuildRoutes = createRouter();
+
+webBuildRoutes.get(
+  '/assets/*',
+  ACCESS_MIDDLEWARE.public,
+  compress(),
+  serveBuildFile({ 'Cache-Control': 'public, max-age=31536000, immutable' }),
+);
+
+webBuildRoutes.get('/embed.js', ACCESS_MIDDLEWARE.public, serveBuildFile({ 'Cache-Control': 'public, max-age=3600' }));
+
+webBuildRoutes.get(
+  '/embed/map',
+  ACCESS_MIDDLEWARE.public,
+  serveBuildFile(
+    { 'Content-Security-Policy': buildContentSecurityPolicy({ ...APPLICATION_DIRECTIVES, 'frame-ancestors': '*' }) },
+    'embed/index.html',
+  ),
+);
+
+webBuildRoutes.get(
+  '/back-office/*',
+  ACCESS_MIDDLEWARE.public,
+  serveBuildFile(
+    { 'Content-Security-Policy': buildContentSecurityPolicy(APPLICATION_DIRECTIVES) },
+    'back-office/index.html',
+  ),
+);
