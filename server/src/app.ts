@@ -15,6 +15,7 @@ import { healthRoutes } from './modules/health/routes';
 import { historyRoutes } from './modules/history/routes';
 import { idDocumentRoutes } from './modules/id-documents/routes';
 import { inventoryRoutes } from './modules/inventory/routes';
+import { labelRoutes } from './modules/labels/routes';
 import { lockerRoutes } from './modules/lockers/routes';
 import { merchantRoutes } from './modules/merchants/routes';
 import { parcelRoutes } from './modules/parcels/routes';
@@ -29,6 +30,7 @@ import { webBuildRoutes } from './pages/webBuild';
 
 const ROUTERS = [
   shipmentRoutes,
+  labelRoutes,
   pointRoutes,
   apiKeyRoutes,
   authRoutes,

@@ -1,4 +1,5 @@
 export * from './clock';
 export * from './database';
 export * from './fixtures';
+export * from './labels';
 export * from './testServer';
