@@ -1,0 +1,96 @@
+import path from 'node:path';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { requireContext } from 'expo-router/internal/testing';
+import { AppState } from 'react-native';
+import { createFakeServices } from './fakeServices';
+import { closeAppConnections, fakeConnectivity, getProxyUrl } from './network';
+import { AppProviders } from '@/context/AppProviders';
+import { clearUserData, startSession } from '@/lib/session';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// Loading the routes here keeps their compilation out of the first test's timeout.
+const routeContext = requireContext(path.join(__dirname, '../../app'));
+routeContext.keys().forEach((key) => routeContext(key));
+
+const appStateListeners = new Set();
+AppState.addEventListener.mockImplementation((_event, listener) => {
+  appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+});
+
+/** Ends the app as killing its process does: memory is lost and storage stays. */
+export async function stopApp() {
+  cleanup();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await clearUserData();
+  closeAppConnections();
+  await AsyncStorage.multiSet(storedEntries);
+}
+
+beforeEach(() => {
+  // Real responses arrive between a test's steps, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  await stopApp();
+  await AsyncStorage.clear();
+  focusManager.setFocused(undefined);
+});
+
+/**
+ * Starts the app on its real routes and returns its services. With `account`, the phone already holds that account's
+ * session in `role`; without it, the phone holds whatever an earlier start in the same test left.
+ */
+export async function startApp({ account, role = 'recipient', services: serviceOverrides } = {}) {
+  if (account) {
+    await startSession({ token: account.token, user: { ...account.user, activeRole: role } });
+  }
+  const services = {
+    ...createFakeServices(),
+    apiUrl: getProxyUrl(),
+    connectivity: fakeConnectivity,
+    ...serviceOverrides,
+  };
+  render(
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} location="/" />
+    </AppProviders>,
+  );
+  await screen.findAllByRole('heading');
+  return services;
+}
+
+export async function restartApp(options) {
+  await stopApp();
+  return startApp(options);
+}
+
+/** `state` is 'active' or 'background'. */
+export function setAppState(state) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+}
+
+/** Waits for an enabled control and presses it. Of several matches it takes the last, which is the one in a dialog. */
+export async function pressControl(role, name) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function openTab(title) {
+  const tabs = await screen.findAllByLabelText(new RegExp(`^${title}(,|$)`));
+  await act(async () => fireEvent.press(tabs.at(-1)));
+}
+
+export async function typeText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

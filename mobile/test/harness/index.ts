@@ -1,0 +1,4 @@
+export { server } from './server';
+export { network } from './network';
+export * from './app';
+export * from './signIn';
