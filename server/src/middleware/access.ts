@@ -57,22 +57,22 @@ function requireAdmin(c: AppContext): void {
 
 /** Every route starts with exactly one of these. */
 export const ACCESS_MIDDLEWARE = {
-  async public(_, next) {
+  public: async (_, next) => {
     await next();
   },
-  async user(c, next) {
+  user: async (c, next) => {
     await requireSession(c);
     await next();
   },
-  async operator(c, next) {
+  operator: async (c, next) => {
     c.set('operator', requireOperator(await requireSession(c)));
     await next();
   },
-  async merchantUser(c, next) {
+  merchantUser: async (c, next) => {
     c.set('merchant', requireMerchantUser(await requireSession(c)));
     await next();
   },
-  async merchantOrApiKey(c, next) {
+  merchantOrApiKey: async (c, next) => {
     const token = readBearerToken(c);
     c.set(
       'merchant',
@@ -80,14 +80,14 @@ export const ACCESS_MIDDLEWARE = {
     );
     await next();
   },
-  async operatorOrAdmin(c, next) {
+  operatorOrAdmin: async (c, next) => {
     const session = await requireSession(c);
     if (!session.pointId) {
       requireAdmin(c);
     }
     await next();
   },
-  async admin(c, next) {
+  admin: async (c, next) => {
     await requireSession(c);
     requireAdmin(c);
     await next();

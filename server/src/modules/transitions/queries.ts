@@ -1,6 +1,6 @@
 import type { ShipmentEventType, ShipmentStatus, Size } from '@cornerpost/contracts';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../db/client';
+import type { Transaction } from '../../db/client';
 import { lockers, shipmentEvents, shipments } from '../../db/schema';
 import { isShipmentReady } from '../../db/selections';
 import { bindColumns, bindParameter, prepareStatement, type Statement } from '../../db/statements';
