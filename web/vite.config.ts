@@ -6,6 +6,8 @@ export default defineConfig({
   build: {
     // Inlined assets are data: URLs, which the Content-Security-Policy refuses for fonts and fetches.
     assetsInlineLimit: 0,
+    // The map tiles are one chunk, loaded on demand.
+    chunkSizeWarningLimit: 1500,
     rolldownOptions: { input: { 'back-office': 'back-office/index.html', embed: 'embed/index.html' } },
   },
 });

@@ -9,9 +9,13 @@ import type { DetailFeature } from './layerFile';
 import { sliceLevel } from './levels';
 import { listSettlementLabels } from './settlements';
 
-const BASE_LEVEL_ZOOMS = [MIN_ZOOM, 4, 6, 9];
-// Around the country. At MIN_ZOOM this margin covers the world.
-const MARGIN_TILE_COUNT = 3;
+// The margin surrounds the country; the first one covers the world. The tolerance is in tile units.
+const BASE_LEVELS = [
+  { zoom: MIN_ZOOM, marginTileCount: 3, tolerance: 7 },
+  { zoom: 4, marginTileCount: 2, tolerance: 4 },
+  { zoom: 6, marginTileCount: 3, tolerance: 3 },
+  { zoom: 9, marginTileCount: 3, tolerance: 3 },
+];
 
 export function buildTileset(countryCode: string, detailFeatures: DetailFeature[], detailCredits: string[]): Tileset {
   const atlas = loadAtlas(countryCode);
@@ -23,9 +27,9 @@ export function buildTileset(countryCode: string, detailFeatures: DetailFeature[
   return {
     bounds,
     credits: [...detailCredits, ...atlas.credits, 'GeoNames'],
-    baseLevels: BASE_LEVEL_ZOOMS.map((zoom) => {
+    baseLevels: BASE_LEVELS.map(({ zoom, marginTileCount, tolerance }) => {
       const layers = atlas.layers.filter(({ minZoom }) => minZoom <= zoom);
-      return sliceLevel(layers, zoom, getTileRange(bounds, zoom, MARGIN_TILE_COUNT));
+      return sliceLevel(layers, zoom, getTileRange(bounds, zoom, marginTileCount), tolerance);
     }),
     detailLevels: buildDetailLevels(detailFeatures),
     labelGroups: encodeLabelGroups([...settlementLabels, ...listStreetLabels(detailFeatures)]),

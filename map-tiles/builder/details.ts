@@ -12,6 +12,8 @@ type DetailLayerName = keyof typeof MIN_ZOOM_BY_LAYER;
 
 const LABEL_MIN_ZOOM_BY_LAYER: Partial<Record<DetailLayerName, number>> = { mainRoads: 14, streets: 15 };
 
+const TOLERANCE_TILE_UNITS = 1;
+
 const MAIN_ROAD_PATTERN = /^(?:motorway|trunk|primary|secondary)$/;
 const PATH_PATTERN = /^(?:footway|path|steps|cycleway|bridleway|track|corridor|platform|service)$/;
 
@@ -47,7 +49,7 @@ export function buildDetailLevels(features: DetailFeature[]): TileLevel[] {
       geometries: members.map(({ geometry }) => geometry),
     };
     const bounds = getEnclosingBounds(members.flatMap(listLines).flatMap(listVertices));
-    return [sliceLevel([layer], minZoom, getTileRange(bounds, minZoom))];
+    return [sliceLevel([layer], minZoom, getTileRange(bounds, minZoom), TOLERANCE_TILE_UNITS)];
   });
 }
 

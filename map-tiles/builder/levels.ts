@@ -17,19 +17,18 @@ export interface SourceLayer {
   geometries: Geometry[];
 }
 
-// In tile units. A level is magnified up to four times before the next one replaces it, which makes 4 units a pixel.
-const SIMPLIFICATION_TOLERANCE = 3;
+// In tile units. The overlap hides the seams between tiles.
 const TILE_BUFFER = 32;
 
 const POINT_FEATURE_TYPE = 1;
 
-export function sliceLevel(layers: SourceLayer[], zoom: number, range: TileRange): TileLevel {
+export function sliceLevel(layers: SourceLayer[], zoom: number, range: TileRange, tolerance: number): TileLevel {
   const tiles: TileLevel['tiles'] = {};
   for (const { name, geometries } of layers) {
     // geojson-vt does not simplify the tiles at its maxZoom.
     const slicer = new GeoJSONVT(
       { type: 'GeometryCollection', geometries },
-      { maxZoom: zoom + 1, extent: TILE_EXTENT, tolerance: SIMPLIFICATION_TOLERANCE, buffer: TILE_BUFFER },
+      { maxZoom: zoom + 1, extent: TILE_EXTENT, tolerance, buffer: TILE_BUFFER },
     );
     for (const index of listTileIndexes(range)) {
       const features = slicer.getTile(zoom, index.x, index.y)?.features ?? [];

@@ -8,7 +8,7 @@ export interface Bounds {
   north: number;
 }
 
-const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
+export const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 // Any closer, a map without streets shows nothing to orient by.
 const MIN_FOCUS_RADIUS_METERS = 600;
 

@@ -1,5 +1,6 @@
 export { type Bounds, getBoundsAround, getEnclosingBounds } from './bounds';
 export { TILESET } from './bundledTileset';
+export type { Pin } from './clusters';
 export { type Box, layOutLabels, type PositionedLabel } from './labels';
 export * from './pins';
 export * from './points';

@@ -24,8 +24,7 @@ const CHARACTER_WIDTH_EM = 0.62;
 const LINE_HEIGHT_EM = 1.3;
 const LABEL_GAP_PIXELS = 14;
 const SQUARE_PIXELS_PER_LABEL = 14_000;
-// A cluster usually covers the centre of its city, so the name may move below or above it.
-const SETTLEMENT_OFFSETS_PIXELS = [0, 32, -32];
+const NUDGE_PIXELS = 12;
 
 export const decodeLabelGroup = memoizeByReference((group: LabelGroup): Label[] =>
   polyline.decode(group.coordinates, LABEL_PRECISION_DIGITS).map(([lat, lon], index) => ({
@@ -47,12 +46,24 @@ function getRotatedBox({ x, y, width, height, angle }: PositionedLabel): Box {
   return { x, y, width: width * cosine + height * sine, height: width * sine + height * cosine };
 }
 
-function listCandidatePositions(label: Label, viewport: Viewport): PositionedLabel[] {
+function listCandidatePositions(label: Label, viewport: Viewport, obstacles: Box[]): PositionedLabel[] {
   const { x, y } = projectToScreen(viewport, label);
   const { fontSize } = LABEL_STYLES[label.kind];
   const width = label.name.length * fontSize * CHARACTER_WIDTH_EM;
-  const offsets = label.kind === 'street' ? [0] : SETTLEMENT_OFFSETS_PIXELS;
-  return offsets.map((offset) => ({ ...label, x, y: y + offset, width, height: fontSize * LINE_HEIGHT_EM }));
+  const height = fontSize * LINE_HEIGHT_EM;
+  const centered = { ...label, x, y, width, height };
+  if (label.kind === 'street') {
+    return [centered];
+  }
+  // A cluster usually covers the centre of its city. The name then goes under it, as a caption.
+  const captions = obstacles
+    .filter((obstacle) => Math.abs(obstacle.x - x) < NUDGE_PIXELS && Math.abs(obstacle.y - y) < NUDGE_PIXELS)
+    .map((pin) => ({ ...centered, x: pin.x, y: pin.y + (pin.height + height) / 2 + 1 }));
+  return [centered, { ...centered, y: y + NUDGE_PIXELS }, { ...centered, y: y - NUDGE_PIXELS }, ...captions];
+}
+
+function isInsideViewport({ x, y, width, height }: Box, viewport: Viewport): boolean {
+  return x >= width / 2 && x <= viewport.width - width / 2 && y >= height / 2 && y <= viewport.height - height / 2;
 }
 
 /** Positions the most important labels in view so that they overlap neither each other nor `obstacles`. */
@@ -66,6 +77,7 @@ export function layOutLabels(tileset: Tileset, viewport: Viewport, obstacles: Bo
   const labelByName = new Map<string, PositionedLabel>();
   const labelBoxes: Box[] = [];
   const isFree = (box: Box): boolean =>
+    isInsideViewport(box, viewport) &&
     !labelBoxes.some((other) => areBoxesOverlapping(box, other, LABEL_GAP_PIXELS)) &&
     !obstacles.some((obstacle) => areBoxesOverlapping(box, obstacle, 0));
 
@@ -76,7 +88,7 @@ export function layOutLabels(tileset: Tileset, viewport: Viewport, obstacles: Bo
     if (labelByName.has(label.name)) {
       continue;
     }
-    const positionedLabel = listCandidatePositions(label, viewport).find((candidate) =>
+    const positionedLabel = listCandidatePositions(label, viewport, obstacles).find((candidate) =>
       isFree(getRotatedBox(candidate)),
     );
     if (positionedLabel) {

@@ -1,124 +1,96 @@
-import type { Coordinates, Point } from '@cornerpost/contracts';
-import Supercluster, { type ClusterFeature, type PointFeature } from 'supercluster';
-import type { Box } from './labels';
-import { memoizeByReference } from './memoize';
+import { type Coordinates, getDistanceMeters, type Point } from '@cornerpost/contracts';
 import {
-  getVisibleBounds,
-  MAX_ZOOM,
-  projectToScreen,
-  TILE_SIZE_PIXELS,
-  unprojectFromScreen,
-  type Viewport,
-} from './viewport';
-
-interface BasePin extends Coordinates {
-  key: string;
-}
-
-export interface PointPin extends BasePin {
-  type: 'point';
-  point: Point;
-}
-
-export interface ClusterPin extends BasePin {
-  type: 'cluster';
-  clusterId: number;
-  pointCount: number;
-  /** As in "12" or "1.4k". */
-  countLabel: string;
-}
-
-export type Pin = PointPin | ClusterPin;
-
-interface PointProperties {
-  point: Point;
-}
+  CLUSTER_RADIUS_PIXELS,
+  type ClusterPin,
+  clusterPoints,
+  createPointPin,
+  type Pin,
+  type PointPin,
+} from './clusters';
+import type { Box } from './labels';
+import { getMetersPerPixel, MAX_ZOOM, projectToScreen, unprojectFromScreen, type Viewport } from './viewport';
 
 /** The side of a pin's touch target. */
 export const PIN_SIZE_PIXELS = 44;
 
 const MAX_PIN_COUNT = 150;
-const CLUSTER_RADIUS_PIXELS = 48;
+// Farther out, a highlighted point stays in its cluster.
+const MIN_HIGHLIGHT_ZOOM = 10;
 
-const getClusterIndex = memoizeByReference((points: Point[]) =>
-  new Supercluster<PointProperties, object>({
-    radius: CLUSTER_RADIUS_PIXELS,
-    extent: TILE_SIZE_PIXELS,
-    maxZoom: MAX_ZOOM,
-  }).load(
-    points.map((point) => ({
-      type: 'Feature',
-      properties: { point },
-      geometry: { type: 'Point', coordinates: [point.lon, point.lat] },
-    })),
-  ),
-);
-
-function createPointPin(point: Point, { lat, lon }: Coordinates = point): PointPin {
-  return { type: 'point', key: point.id, point, lat, lon };
-}
-
-function createPin({ properties, geometry }: ClusterFeature<object> | PointFeature<PointProperties>): Pin {
-  if ('point' in properties) {
-    return createPointPin(properties.point);
-  }
-  const [lon, lat] = geometry.coordinates as [number, number];
-  return {
-    type: 'cluster',
-    key: `cluster-${properties.cluster_id}`,
-    clusterId: properties.cluster_id,
-    pointCount: properties.point_count,
-    countLabel: String(properties.point_count_abbreviated),
-    lat,
-    lon,
-  };
+function getDistancePixels(from: Coordinates, to: Coordinates, zoom: number): number {
+  return getDistanceMeters(from, to) / getMetersPerPixel(from.lat, zoom);
 }
 
 /** No zoom separates points in one building, so their pins are arranged in a grid around it. */
-function spreadCluster(points: Point[], cluster: ClusterPin, viewport: Viewport): PointPin[] {
-  const leaves = getClusterIndex(points).getLeaves(cluster.clusterId, MAX_PIN_COUNT);
-  const columnCount = Math.ceil(Math.sqrt(leaves.length));
-  const rowCount = Math.ceil(leaves.length / columnCount);
+function spreadCluster(cluster: ClusterPin, viewport: Viewport): PointPin[] {
+  const members = cluster.listPoints().slice(0, MAX_PIN_COUNT);
+  const columnCount = Math.ceil(Math.sqrt(members.length));
+  const rowCount = Math.ceil(members.length / columnCount);
   const center = projectToScreen(viewport, cluster);
-  return leaves.map(({ properties }, index) => {
+  return members.map((point, index) => {
     const x = center.x + ((index % columnCount) - (columnCount - 1) / 2) * PIN_SIZE_PIXELS;
     const y = center.y + (Math.floor(index / columnCount) - (rowCount - 1) / 2) * PIN_SIZE_PIXELS;
-    return createPointPin(properties.point, unprojectFromScreen(viewport, { x, y }));
+    return createPointPin(point, unprojectFromScreen(viewport, { x, y }));
   });
 }
 
 function listClusteredPins(points: Point[], viewport: Viewport, maxCount: number): Pin[] {
-  const { west, south, east, north } = getVisibleBounds(viewport);
-  const listPinsAtZoom = (zoom: number): Pin[] =>
-    getClusterIndex(points).getClusters([west, south, east, north], zoom).map(createPin);
-
   let zoom = Math.floor(viewport.zoom);
-  let pins = listPinsAtZoom(zoom);
+  let pins = clusterPoints(points, viewport, zoom);
   if (zoom === MAX_ZOOM) {
-    return pins
-      .flatMap((pin) => (pin.type === 'cluster' ? spreadCluster(points, pin, viewport) : pin))
-      .slice(0, maxCount);
+    return pins.flatMap((pin) => (pin.type === 'cluster' ? spreadCluster(pin, viewport) : pin)).slice(0, maxCount);
   }
   while (pins.length > maxCount) {
     zoom -= 1;
-    pins = listPinsAtZoom(zoom);
+    pins = clusterPoints(points, viewport, zoom);
   }
   return pins;
 }
 
-/**
- * Returns at most MAX_PIN_COUNT pins for the viewport. Each of `highlightedPoints` gets a pin of its own, drawn last,
- * even where a cluster counts it too. The index is built once for each `points` array.
- */
-export function listPins(points: Point[], viewport: Viewport, highlightedPoints: Point[] = []): Pin[] {
-  const highlightedPins = new Map(highlightedPoints.map((point) => [point.id, createPointPin(point)]));
-  const pins = listClusteredPins(points, viewport, MAX_PIN_COUNT - highlightedPins.size);
-  return [...pins.filter(({ key }) => !highlightedPins.has(key)), ...highlightedPins.values()];
+/** Returns `pin`, moved away from `obstacle` as far as two pins need in order not to overlap. */
+function displacePin(pin: Pin, obstacle: Coordinates, viewport: Viewport): Pin {
+  const origin = projectToScreen(viewport, obstacle);
+  const { x, y } = projectToScreen(viewport, pin);
+  const angle = Math.atan2(y - origin.y, x - origin.x);
+  const distance = Math.max(PIN_SIZE_PIXELS, Math.hypot(x - origin.x, y - origin.y));
+  const position = { x: origin.x + distance * Math.cos(angle), y: origin.y + distance * Math.sin(angle) };
+  return { ...pin, ...unprojectFromScreen(viewport, position) };
 }
 
-/** Returns the zoom at which `cluster`, a pin that listPins returned for the same `points`, splits. */
-export function getExpansionZoom(points: Point[], cluster: ClusterPin): number {
-  return Math.min(MAX_ZOOM, getClusterIndex(points).getClusterExpansionZoom(cluster.clusterId));
+/** If `pin` is a cluster that holds `point`, returns a pin for the point and another for the rest. */
+function extractPoint(pin: Pin, point: Point, viewport: Viewport): Pin[] {
+  if (pin.type === 'point' || getDistancePixels(pin, point, Math.floor(viewport.zoom)) > 4 * CLUSTER_RADIUS_PIXELS) {
+    return [pin];
+  }
+  const others = pin.listPoints().filter(({ id }) => id !== point.id);
+  const [firstOther] = others;
+  if (!firstOther || others.length === pin.pointCount) {
+    return [pin];
+  }
+  const rest = others.length === 1 ? createPointPin(firstOther) : { ...pin, pointCount: others.length };
+  return [displacePin(rest, point, viewport), createPointPin(point)];
+}
+
+/** Returns at most MAX_PIN_COUNT pins. At city zoom and closer, `highlightedPoint` is not hidden in a cluster. */
+export function listPins(points: Point[], viewport: Viewport, highlightedPoint: Point | null = null): Pin[] {
+  // Extracting highlightedPoint adds one pin.
+  const pins = listClusteredPins(points, viewport, MAX_PIN_COUNT - 1);
+  if (!highlightedPoint || viewport.zoom < MIN_HIGHLIGHT_ZOOM) {
+    return pins;
+  }
+  return pins.flatMap((pin) => extractPoint(pin, highlightedPoint, viewport));
+}
+
+/** Returns a zoom at which `cluster` has split and its points are still near the centre. */
+export function getExpansionZoom(cluster: ClusterPin, currentZoom: number): number {
+  const zoom = Math.floor(currentZoom);
+  const radius = cluster.listPoints().reduce((max, point) => Math.max(max, getDistancePixels(cluster, point, zoom)), 0);
+  return Math.min(MAX_ZOOM, zoom + Math.max(1, Math.ceil(Math.log2(CLUSTER_RADIUS_PIXELS / radius))));
+}
+
+/** Formats as "12" or "3k", to fit a pin. */
+export function formatClusterCount({ pointCount }: ClusterPin): string {
+  return pointCount < 1000 ? String(pointCount) : `${Math.round(pointCount / 1000)}k`;
 }
 
 export function getPinBox(viewport: Viewport, coordinates: Coordinates): Box {

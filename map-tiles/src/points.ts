@@ -6,12 +6,16 @@ import {
   type LocalTime,
   type Point,
 } from '@cornerpost/contracts';
-import { type Bounds, containsCoordinates } from './bounds';
+import { type Bounds, containsCoordinates, METERS_PER_DEGREE } from './bounds';
 
 export function findNearestPoint(points: Point[], origin: Coordinates): Point | null {
   let nearestPoint: Point | null = null;
   let minDistanceMeters = Infinity;
   for (const point of points) {
+    // The difference in latitude is a lower bound of the distance, and far cheaper to compute.
+    if (Math.abs(point.lat - origin.lat) * METERS_PER_DEGREE > minDistanceMeters) {
+      continue;
+    }
     const distanceMeters = getDistanceMeters(origin, point);
     if (distanceMeters < minDistanceMeters) {
       nearestPoint = point;

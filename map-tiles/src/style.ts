@@ -1,6 +1,6 @@
 import { PALETTE } from '@cornerpost/contracts';
 
-export const MAP_COLORS = { water: '#070D1A', land: '#1A1E29' } as const;
+export const MAP_COLORS = { water: '#070D1A', land: '#1E2330' } as const;
 
 /** In drawing order. */
 export const LAYER_NAMES = [
@@ -28,19 +28,19 @@ export interface LayerStyle {
 
 // Colours are opaque because adjacent tiles overlap.
 export const LAYER_STYLES: Record<LayerName, LayerStyle> = {
-  neighbors: { color: '#11151F' },
+  neighbors: { color: '#131722' },
   land: { color: MAP_COLORS.land },
-  parks: { color: '#172824' },
+  parks: { color: '#1A2D29' },
   lakes: { color: MAP_COLORS.water },
   rivers: { color: '#14284B', lineWidth: 2 },
-  municipalities: { color: '#2B303E', lineWidth: 1 },
-  provinces: { color: '#303646', lineWidth: 1 },
-  regions: { color: '#394053', lineWidth: 1 },
+  municipalities: { color: '#323848', lineWidth: 1 },
+  provinces: { color: '#373E50', lineWidth: 1 },
+  regions: { color: '#3F475C', lineWidth: 1 },
   borders: { color: PALETTE.raisedHigh, lineWidth: 1 },
-  outline: { color: '#454D63', lineWidth: 1 },
-  paths: { color: '#272C39', lineWidth: 1 },
-  streets: { color: '#2B3140', lineWidth: 2 },
-  mainRoads: { color: '#383F52', lineWidth: 3 },
+  outline: { color: '#525B75', lineWidth: 1 },
+  paths: { color: '#2C3241', lineWidth: 1 },
+  streets: { color: '#2F3646', lineWidth: 2 },
+  mainRoads: { color: '#3E465B', lineWidth: 3 },
 };
 
 export type LabelKind = 'city' | 'town' | 'district' | 'street';

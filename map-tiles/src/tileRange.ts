@@ -1,6 +1,6 @@
 import type { Bounds } from './bounds';
 import type { TileRange } from './tileset';
-import { type Position, projectToWorld } from './viewport';
+import { type Position, projectToWorld, unprojectFromWorld } from './viewport';
 
 export function getTileRange(bounds: Bounds, zoom: number, marginTileCount = 0): TileRange {
   const tileCount = 2 ** zoom;
@@ -12,6 +12,13 @@ export function getTileRange(bounds: Bounds, zoom: number, marginTileCount = 0):
     maxX: Math.min(tileCount - 1, Math.floor(southEast.x * tileCount) + marginTileCount),
     maxY: Math.min(tileCount - 1, Math.floor(southEast.y * tileCount) + marginTileCount),
   };
+}
+
+export function getTileRangeBounds(range: TileRange, zoom: number): Bounds {
+  const tileCount = 2 ** zoom;
+  const northWest = unprojectFromWorld({ x: range.minX / tileCount, y: range.minY / tileCount });
+  const southEast = unprojectFromWorld({ x: (range.maxX + 1) / tileCount, y: (range.maxY + 1) / tileCount });
+  return { west: northWest.lon, south: southEast.lat, east: southEast.lon, north: northWest.lat };
 }
 
 export function containsTileRange(outer: TileRange, inner: TileRange): boolean {

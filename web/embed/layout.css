@@ -56,7 +56,7 @@ h2 {
 
 main {
   display: grid;
-  grid-template: 'header' auto 'map' minmax(0, 2fr) 'panel' minmax(0, 3fr) / minmax(0, 1fr);
+  grid-template: 'header' auto 'map' minmax(0, 1fr) 'panel' minmax(240px, 1fr) / minmax(0, 1fr);
   height: 100dvh;
 }
 

@@ -1,5 +1,12 @@
 import type { Point } from '@cornerpost/contracts';
-import { formatPointCount, getExpansionZoom, listPins, type Pin, PIN_SIZE_PIXELS } from '@cornerpost/map-tiles';
+import {
+  formatClusterCount,
+  formatPointCount,
+  getExpansionZoom,
+  listPins,
+  type Pin,
+  PIN_SIZE_PIXELS,
+} from '@cornerpost/map-tiles';
 import L from 'leaflet';
 import { getViewport } from '../map/viewport';
 import { createElement, createPointIcon } from './dom';
@@ -12,7 +19,10 @@ const HIGHLIGHTED_Z_INDEX_OFFSET = 1000;
 
 function createMarker(pin: Pin, isHighlighted: boolean): L.Marker {
   const icon = L.divIcon({
-    html: pin.type === 'point' ? createPointIcon() : createElement('span', { className: 'cluster' }, pin.countLabel),
+    html:
+      pin.type === 'point'
+        ? createPointIcon()
+        : createElement('span', { className: 'cluster' }, formatClusterCount(pin)),
     className: isHighlighted ? 'pin highlighted' : 'pin',
     iconSize: [PIN_SIZE_PIXELS, PIN_SIZE_PIXELS],
   });
@@ -32,14 +42,14 @@ export function createPinLayer(map: L.Map, points: Point[], onSelect: (point: Po
     if (pin.type === 'point') {
       onSelect(pin.point);
     } else {
-      map.setView([pin.lat, pin.lon], getExpansionZoom(points, pin));
+      map.setView([pin.lat, pin.lon], getExpansionZoom(pin, map.getZoom()));
     }
   }
 
   return {
     renderPins(highlightedPoint) {
       markers.clearLayers();
-      for (const pin of listPins(points, getViewport(map), highlightedPoint ? [highlightedPoint] : [])) {
+      for (const pin of listPins(points, getViewport(map), highlightedPoint)) {
         createMarker(pin, pin.key === highlightedPoint?.id)
           .on('click', () => openPin(pin))
           .addTo(markers);

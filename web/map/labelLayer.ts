@@ -21,6 +21,15 @@ function listMarkerBoxes(map: L.Map, viewport: Viewport): Box[] {
   return boxes;
 }
 
+function listControlBoxes(map: L.Map): Box[] {
+  const container = map.getContainer();
+  const origin = container.getBoundingClientRect();
+  return [...container.querySelectorAll('.leaflet-control')].map((control) => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    return { x: x - origin.x + width / 2, y: y - origin.y + height / 2, width, height };
+  });
+}
+
 function createLabelElement(map: L.Map, label: PositionedLabel): HTMLElement {
   const { color, fontSize } = LABEL_STYLES[label.kind];
   const { x, y } = map.containerPointToLayerPoint([label.x, label.y]).round();
@@ -39,7 +48,7 @@ export function addLabelLayer(map: L.Map): void {
 
   const drawLabels = (): void => {
     const viewport = getViewport(map);
-    const labels = layOutLabels(TILESET, viewport, listMarkerBoxes(map, viewport));
+    const labels = layOutLabels(TILESET, viewport, [...listMarkerBoxes(map, viewport), ...listControlBoxes(map)]);
     pane.replaceChildren(...labels.map((label) => createLabelElement(map, label)));
   };
 

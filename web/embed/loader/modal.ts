@@ -4,7 +4,7 @@ import { createFrame, type MapOptions } from './frame';
 // Styles are set through the CSSOM, which a store's Content-Security-Policy allows without 'unsafe-inline'.
 const DIALOG_STYLE: Partial<CSSStyleDeclaration> = {
   width: 'min(1040px, 100%)',
-  height: 'min(760px, 100%)',
+  height: 'min(840px, 100%)',
   maxWidth: 'calc(100% - 12px)',
   maxHeight: 'calc(100% - 12px)',
   margin: 'auto',
