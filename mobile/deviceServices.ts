@@ -1,9 +1,11 @@
+import { VectorMap } from '@/components/map';
 import type { Services } from '@/context/services';
 import { clipboard } from '@/lib/device/clipboard';
 import { connectivity } from '@/lib/device/connectivity';
 import { display } from '@/lib/device/display';
 import { haptics } from '@/lib/device/haptics';
 import { linking } from '@/lib/device/linking';
+import { location } from '@/lib/device/location';
 import { disabledPushGateway } from '@/lib/device/pushGateway';
 import { shareSheet } from '@/lib/device/shareSheet';
 
@@ -14,6 +16,8 @@ export const deviceServices: Omit<Services, 'apiUrl'> = {
   display,
   haptics,
   linking,
+  location,
+  PointsMapView: VectorMap,
   pushGateway: disabledPushGateway,
   shareSheet,
 };

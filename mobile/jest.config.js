@@ -14,6 +14,10 @@ function createProject(platform) {
       ...assetTransforms,
       '\\.m?[jt]sx?$': [babelJest, { ...babelOptions, presets: ['babel-preset-expo'] }],
     },
+    // These packages ship as ES modules only.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+    ),
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '^@/(.*)$': '<rootDir>/$1',

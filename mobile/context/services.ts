@@ -4,8 +4,10 @@ import type { Connectivity } from '@/lib/device/connectivity';
 import type { Display } from '@/lib/device/display';
 import type { Haptics } from '@/lib/device/haptics';
 import type { Linking } from '@/lib/device/linking';
+import type { LocationService } from '@/lib/device/location';
 import type { PushGateway } from '@/lib/device/pushGateway';
 import type { ShareSheet } from '@/lib/device/shareSheet';
+import type { PointsMapView } from '@/lib/map/pointsMapView';
 
 /** Everything outside the app that it depends on. Each entry point chooses the implementations. */
 export interface Services {
@@ -15,6 +17,8 @@ export interface Services {
   display: Display;
   haptics: Haptics;
   linking: Linking;
+  location: LocationService;
+  PointsMapView: PointsMapView;
   pushGateway: PushGateway;
   shareSheet: ShareSheet;
 }

@@ -1,7 +1,17 @@
 import { TILESET } from '@cornerpost/map-tiles';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { network, openTab, pressButton, pressControl, restartApp, server, setAppState, startApp, typeText } from './harness';
+import {
+  network,
+  openTab,
+  pressButton,
+  pressControl,
+  restartApp,
+  server,
+  setAppState,
+  startApp,
+  typeText,
+} from './harness';
 import { createFakeLocation } from './harness/fakeMap';
 import { readStoredPoints } from '@/lib/map/pointStorage';
 
@@ -22,12 +32,20 @@ const CITIES = {
   Zamora: { lat: 41.503, lon: -5.745 },
 };
 const CLOSED = { mon: [], tue: [], wed: [], thu: [], fri: [], sat: [], sun: [] };
-const ALWAYS_OPEN = Object.fromEntries(Object.keys(CLOSED).map((day) => [day, [{ opensAt: '00:00', closesAt: '24:00' }]]));
+const ALWAYS_OPEN = Object.fromEntries(
+  Object.keys(CLOSED).map((day) => [day, [{ opensAt: '00:00', closesAt: '24:00' }]]),
+);
 const METERS_PER_DEGREE = 111_195;
 
 function createPointIn(city, { metersNorth = 0, ...overrides } = {}) {
   const { lat, lon } = CITIES[city];
-  return server.createPoint({ name: `Kiosk ${city}`, city, lat: lat + metersNorth / METERS_PER_DEGREE, lon, ...overrides });
+  return server.createPoint({
+    name: `Kiosk ${city}`,
+    city,
+    lat: lat + metersNorth / METERS_PER_DEGREE,
+    lon,
+    ...overrides,
+  });
 }
 
 async function openPointsTab(location = createFakeLocation()) {

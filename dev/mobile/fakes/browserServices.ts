@@ -10,6 +10,8 @@ export const browserServices: Partial<Services> = {
     openUrl: (url) => Promise.resolve(window.open(url) !== null),
     openSystemSettings: () => Promise.resolve(false),
   },
+  // The centre of Barcelona, wherever the developer is.
+  location: { getPosition: () => Promise.resolve({ status: 'located', coordinates: { lat: 41.3905, lon: 2.1635 } }) },
   shareSheet: {
     shareText: async (message) => {
       const isCopied = await clipboard.copyText(message);

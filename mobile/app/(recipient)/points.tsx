@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/core';
+import { NearbyPoints } from '@/components/points';
 
 export default function PointsRoute(): ReactElement {
-  return <Screen title="Points" />;
+  return <NearbyPoints />;
 }

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText, Icon, Touchable } from '@/components/core';
+import { COLORS, RADII, SPACING } from '@/constants/design';
+
+interface OpenNowChipProps {
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+export function OpenNowChip({ isChecked, onPress }: OpenNowChipProps): ReactElement {
+  const color = isChecked ? COLORS.background : COLORS.text;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label="Open now"
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[styles.chip, isChecked && styles.checked]}
+    >
+      <Icon name={isChecked ? 'check' : 'schedule'} size={18} color={color} />
+      <AppText variant="control" color={color}>
+        Open now
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    marginLeft: SPACING.screen,
+    paddingHorizontal: SPACING.stack,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.raisedHigh,
+  },
+  checked: { backgroundColor: COLORS.selection },
+});

@@ -1,0 +1,104 @@
+import type { Point } from '@cornerpost/contracts';
+import { searchCities, searchPoints, TILESET } from '@cornerpost/map-tiles';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { isPoint, SearchResults, type SearchResult } from './SearchResults';
+import { SEARCH_BAR_HEIGHT, type MapLayout } from './useMapLayout';
+import { SearchField, StaleDataBanner } from '@/components/core';
+import { COLORS, RADII, SPACING } from '@/constants/design';
+import { useServices } from '@/context/services';
+import type { PointFinder } from '@/hooks/usePointFinder';
+
+interface SearchableMapProps {
+  finder: PointFinder;
+  layout: MapLayout;
+  pointsQuery: UseQueryResult<Point[]>;
+  /** With it, the search finds points as well as cities. */
+  onPointResultPress?: (point: Point) => void;
+  /** Shown beside the search field. */
+  button: ReactNode;
+  /** Shown over the map, below the search field. */
+  children: ReactNode;
+}
+
+/** A full-screen map under a search field, whose results cover the map. */
+export function SearchableMap({
+  finder,
+  layout,
+  pointsQuery,
+  onPointResultPress,
+  button,
+  children,
+}: SearchableMapProps): ReactElement {
+  const { PointsMapView } = useServices();
+  const { allPoints, searchText, setSearchText } = finder;
+  const canFindPoints = onPointResultPress !== undefined;
+  const isSearching = searchText.trim() !== '';
+  const cities = useMemo(() => searchCities(TILESET, allPoints, searchText), [allPoints, searchText]);
+  const results = useMemo(
+    () => (canFindPoints ? [...cities, ...searchPoints(allPoints, searchText)] : cities),
+    [canFindPoints, cities, allPoints, searchText],
+  );
+
+  function selectResult(result: SearchResult): void {
+    Keyboard.dismiss();
+    if (isPoint(result)) {
+      onPointResultPress?.(result);
+    } else {
+      finder.showCity(result);
+    }
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: layout.searchBottom - SEARCH_BAR_HEIGHT }]}>
+      <View style={styles.searchBar}>
+        <View style={styles.searchField}>
+          <SearchField
+            placeholder={canFindPoints ? 'Search by name, street or city' : 'Search by city'}
+            value={searchText}
+            onChangeText={setSearchText}
+            onSubmitEditing={() => cities[0] && selectResult(cities[0])}
+          />
+        </View>
+        {button}
+      </View>
+      <View aria-hidden={isSearching} style={[StyleSheet.absoluteFill, { paddingTop: layout.searchBottom }]}>
+        <PointsMapView {...finder.mapProps} insets={layout.mapInsets} />
+        <View onLayout={({ nativeEvent }) => layout.setBannerHeight(nativeEvent.layout.height)} style={styles.banner}>
+          {pointsQuery.data && <StaleDataBanner query={pointsQuery} />}
+        </View>
+        {children}
+      </View>
+      {isSearching && (
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[StyleSheet.absoluteFill, styles.results, { paddingTop: layout.searchBottom }]}
+        >
+          <SearchResults results={results} safeBottom={layout.safeBottom} onSelect={selectResult} />
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: COLORS.background },
+  searchBar: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    height: SEARCH_BAR_HEIGHT,
+    paddingHorizontal: SPACING.screen,
+  },
+  searchField: { flex: 1 },
+  // A banner is translucent, and the map must not show through its text.
+  banner: {
+    marginHorizontal: SPACING.screen,
+    marginBottom: SPACING.xs,
+    borderRadius: RADII.row,
+    backgroundColor: COLORS.background,
+  },
+  results: { backgroundColor: COLORS.background },
+});

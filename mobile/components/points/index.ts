@@ -1,0 +1,2 @@
+export { NearbyPoints } from './NearbyPoints';
+export { PointPicker } from './PointPicker';
