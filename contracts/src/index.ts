@@ -15,6 +15,7 @@ export * from './schemas/fields';
 export * from './schemas/handovers';
 export * from './schemas/integrations';
 export * from './schemas/inventory';
+export * from './schemas/notices';
 export * from './schemas/parcels';
 export * from './schemas/points';
 export * from './schemas/receipts';

@@ -1,7 +1,8 @@
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './db/client';
-import type { EmailSender, Messenger } from './messaging/senders';
+import type { EmailSender, Messenger, PushSender } from './messaging/senders';
+import type { WebhookSender } from './messaging/webhookSender';
 
 export interface Clock {
   now(): Date;
@@ -17,4 +18,7 @@ export interface Dependencies {
   logger: Logger;
   emailSender: EmailSender;
   messenger: Messenger;
+  webhookSender: WebhookSender;
+  /** Null disables push notices. Production has no push vendor. */
+  pushSender: PushSender | null;
 }

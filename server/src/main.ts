@@ -8,6 +8,7 @@ import { systemClock, type Dependencies } from './dependencies';
 import { startJobRunner } from './jobs/runner';
 import { createLogger } from './logger';
 import { createSmtpSender } from './messaging/smtp';
+import { createWebhookSender } from './messaging/webhookSender';
 import { createWhatsAppMessenger } from './messaging/whatsApp';
 import { startServer } from './server';
 
@@ -23,6 +24,8 @@ await runCommand(async () => {
     db: connectDatabase(config.databaseUrl, logger),
     emailSender: createSmtpSender(config.smtp),
     messenger: createWhatsAppMessenger(config.whatsApp),
+    webhookSender: createWebhookSender(),
+    pushSender: null,
   };
   const jobRunner = await startJobRunner(deps);
   const server = await startServer(config, createApp(deps));

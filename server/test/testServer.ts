@@ -46,7 +46,10 @@ export async function startTestServer({ transportMode = 'plain', ...overrides } 
     clock: createTestClock(START_TIME),
     logger,
     emailSender: createSmtpSender({ url: smtpServer.url, from: 'Cornerpost <hello@cornerpost.example>' }),
-    messenger: { send: async (message) => void phoneMessages.push(message) },
+    messenger: { send: async (message) => `message-${phoneMessages.push(message)}` },
+    // Opens no connection, whatever URL a test registers.
+    webhookSender: { send: async () => ({ statusCode: 204, error: null }) },
+    pushSender: null,
     ...overrides,
   };
   const app = createApp(deps);

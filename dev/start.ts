@@ -1,0 +1,48 @@
+// The entry point of `npm run dev`.
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+import { runCommand } from '@cornerpost/server/command';
+import { printBanner } from './banner';
+import { startExpo, startWebBuilds, stopBundler, waitForExpo } from './bundlers';
+import { startCheckoutServer } from './checkout/server';
+import { startInboxServer } from './inbox/server';
+import { startSmtpServer } from './inbox/smtpServer';
+import { createInbox } from './inbox/store';
+import { startDevApi } from './server/api';
+import { loadDevSettings } from './settings';
+
+await runCommand(async () => {
+  const { values: flags } = parseArgs({
+    options: { 'skip-expo': { type: 'boolean' }, 'skip-web-build': { type: 'boolean' } },
+  });
+  const startsExpo = !flags['skip-expo'];
+  const settings = await loadDevSettings({ startsExpo });
+
+  const inbox = createInbox();
+  await startSmtpServer(inbox, settings.smtpPort);
+  await startInboxServer(inbox, settings.inboxPort);
+  const checkout = await startCheckoutServer({
+    port: settings.checkoutPort,
+    serverUrl: `http://localhost:${settings.apiPort}`,
+  });
+  const api = await startDevApi(settings, inbox);
+
+  const expo = startsExpo ? startExpo(settings) : null;
+  const bundlers = [...(flags['skip-web-build'] ? [] : startWebBuilds()), ...(expo ? [expo] : [])];
+  const stopRequested = Promise.race([
+    // The listeners stay: npm forwards the Ctrl-C that this process has already received from the terminal.
+    new Promise<number>((resolve) => process.on('SIGINT', () => resolve(0)).on('SIGTERM', () => resolve(0))),
+    // In a terminal Expo reads Ctrl-C as a key and exits, and no signal reaches this process.
+    ...bundlers.map((bundler) => once(bundler, 'exit').then(() => bundler.exitCode ?? 0)),
+    api.jobsStopped.then(() => 1),
+  ]);
+
+  if (expo) {
+    await Promise.race([waitForExpo(expo, settings.expoPort), stopRequested]);
+  }
+  await printBanner(settings, { startsExpo });
+
+  const exitCode = await stopRequested;
+  await Promise.all([...bundlers.map(stopBundler), api.stop(), checkout.close()]);
+  process.exit(exitCode);
+});
