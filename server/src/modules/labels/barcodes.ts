@@ -1,4 +1,5 @@
 import bwipjs from 'bwip-js';
+import QRCode from 'qrcode';
 
 // Lengths are in printer dots. A module is a whole number of dots, or thermal printers would round bars unevenly.
 const CODE_128_MODULE_DOTS = 4;
@@ -7,13 +8,6 @@ const QR_MODULE_DOTS = 10;
 interface LinearSymbol {
   /** The widths of the bars and spaces in modules, starting with a bar. */
   sbs: number[];
-}
-
-interface MatrixSymbol {
-  /** The modules, row by row; 1 is dark. */
-  pixs: number[];
-  /** The number of columns. */
-  pixx: number;
 }
 
 export function drawCode128(
@@ -35,7 +29,8 @@ export function drawCode128(
 
 /** A tracking number fits the smallest QR symbol, 21 × 21 modules, at the highest error correction level. */
 export function drawQrCode(pdf: PDFKit.PDFDocument, text: string, { x, y }: { x: number; y: number }): void {
-  const { pixs: modules, pixx: columnCount } = bwipjs.raw('qrcode', text, 'eclevel=H')[0] as MatrixSymbol;
+  // Not bwip-js, whose QR encoder would take as long as the rest of the label.
+  const { data: modules, size: columnCount } = QRCode.create(text, { errorCorrectionLevel: 'H' }).modules;
   pdf.save().translate(x, y).scale(QR_MODULE_DOTS);
   for (const [index, isDark] of modules.entries()) {
     if (isDark) {

@@ -4,9 +4,13 @@ import { openSync, type Font } from 'fontkit';
 const MISSING_GLYPH = '□';
 
 function loadInter(style: string): Font {
-  return openSync(
-    createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`),
-  ) as Font;
+  const filePath = createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+  const font = openSync(filePath) as Font;
+  // Inter's contextual alternates would print the order reference "2x3" as "2×3". They are turned off on the font,
+  // because PDFKit's `features` option also turns off its layout cache.
+  const layout = font.layout.bind(font);
+  font.layout = (text) => layout(text, { calt: false });
+  return font;
 }
 
 // Shared by all documents: parsing a font takes far longer than drawing a label.
