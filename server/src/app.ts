@@ -9,6 +9,7 @@ import { createRequestContext } from './middleware/requestContext';
 import { requireForwardedHttps, setSecurityHeaders } from './middleware/security';
 import { accountRoutes } from './modules/accounts/routes';
 import { apiKeyRoutes } from './modules/api-keys/routes';
+import { auditRoutes } from './modules/audit/routes';
 import { authRoutes } from './modules/auth/routes';
 import { handoverRoutes } from './modules/handovers/routes';
 import { healthRoutes } from './modules/health/routes';
@@ -18,14 +19,20 @@ import { inventoryRoutes } from './modules/inventory/routes';
 import { labelRoutes } from './modules/labels/routes';
 import { lockerRoutes } from './modules/lockers/routes';
 import { merchantRoutes } from './modules/merchants/routes';
+import { noticeResendRoutes } from './modules/notice-resends/routes';
 import { parcelRoutes } from './modules/parcels/routes';
+import { pointCsvRoutes } from './modules/point-csv/routes';
 import { pointAdminRoutes } from './modules/points/adminRoutes';
 import { pointRoutes } from './modules/points/routes';
+import { pushTokenRoutes } from './modules/push-tokens/routes';
+import { whatsAppRoutes } from './modules/whatsapp/routes';
 import { receiptRoutes } from './modules/receipts/routes';
 import { roleRoutes } from './modules/roles/routes';
 import { shipmentRoutes } from './modules/shipments/routes';
+import { userDirectoryRoutes } from './modules/user-directory/routes';
 import { userRoutes } from './modules/users/routes';
 import { walkingRoutes } from './modules/walking/routes';
+import { webhookRoutes } from './modules/webhooks/routes';
 import { webBuildRoutes } from './pages/webBuild';
 
 const ROUTERS = [
@@ -33,20 +40,27 @@ const ROUTERS = [
   labelRoutes,
   pointRoutes,
   apiKeyRoutes,
+  webhookRoutes,
   authRoutes,
   userRoutes,
   accountRoutes,
+  pushTokenRoutes,
   parcelRoutes,
   walkingRoutes,
   receiptRoutes,
   handoverRoutes,
   idDocumentRoutes,
   inventoryRoutes,
+  noticeResendRoutes,
   historyRoutes,
   pointAdminRoutes,
   lockerRoutes,
   merchantRoutes,
   roleRoutes,
+  userDirectoryRoutes,
+  pointCsvRoutes,
+  auditRoutes,
+  whatsAppRoutes,
   healthRoutes,
   webBuildRoutes,
 ];

@@ -1,10 +1,37 @@
+import type { ShipmentStatus } from '@cornerpost/contracts';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { JobHelpers } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 
+export interface WebhookJob {
+  endpointId: string;
+  shipmentId: string;
+  status: ShipmentStatus;
+  failureCount: number;
+}
+
+export interface NoticeJob {
+  noticeId: string;
+  /** Counts from 1. */
+  attempt: number;
+}
+
+export interface WhatsAppFailureJob {
+  /** In hexadecimal. */
+  messageIdHash: string;
+  errorCode?: number;
+}
+
 /** The payload of each job. Payloads hold ids, never personal data. */
 export interface JobPayloads {
   erase_expired_data: unknown;
+  queue_reminders: unknown;
+  requeue_stalled_notices: unknown;
+  send_email_notice: NoticeJob;
+  send_phone_notice: NoticeJob;
+  recheck_whatsapp_failure: WhatsAppFailureJob;
+  deliver_webhook: WebhookJob;
+  retry_webhook: WebhookJob;
 }
 
 export type JobName = keyof JobPayloads;

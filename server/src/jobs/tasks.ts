@@ -1,6 +1,11 @@
 import type { TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
+import { sendNotice } from '../modules/notice-delivery/service';
+import { requeueStalledNotices } from '../modules/notices/service';
+import { queueDueReminders } from '../modules/reminders/service';
 import { eraseExpiredData } from '../modules/retention/jobs';
+import { deliverWebhook, retryWebhook } from '../modules/webhooks/jobs';
+import { recheckWhatsAppFailure } from '../modules/whatsapp/service';
 import type { JobHandler, JobName } from './queue';
 
 /** Each group has its own workers, so that slow jobs in one group cannot delay another. */
@@ -12,10 +17,22 @@ interface WorkerGroup {
 
 export const WORKER_GROUPS: WorkerGroup[] = [
   {
-    concurrency: 10,
-    crontab: '17 * * * * erase_expired_data ?max=1',
-    handlers: { erase_expired_data: eraseExpiredData },
+    concurrency: 15,
+    crontab: [
+      '17 * * * * erase_expired_data ?max=1',
+      '*/10 * * * * queue_reminders ?max=1',
+      '* * * * * requeue_stalled_notices ?max=1',
+    ].join('\n'),
+    handlers: {
+      erase_expired_data: eraseExpiredData,
+      queue_reminders: queueDueReminders,
+      requeue_stalled_notices: requeueStalledNotices,
+      send_email_notice: sendNotice,
+    },
   },
+  { concurrency: 15, handlers: { send_phone_notice: sendNotice, recheck_whatsapp_failure: recheckWhatsAppFailure } },
+  { concurrency: 10, handlers: { deliver_webhook: deliverWebhook } },
+  { concurrency: 20, handlers: { retry_webhook: retryWebhook } },
 ];
 
 export function createTaskList(deps: Dependencies, handlers: WorkerGroup['handlers']): TaskList {

@@ -9,7 +9,9 @@ import type { Transaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { DomainError, requireFound } from '../../errors';
 import type { Keys } from '../../secrets';
+import { queueNotices } from '../notices/service';
 import { generatePickupSecrets } from '../pickup-codes/service';
+import { queueWebhooks } from '../webhooks/service';
 import {
   insertEvent,
   lockShipmentByCodeHash,
@@ -87,6 +89,10 @@ export async function transitionShipment(
       : { pointId: null, lockerId: null };
     await insertEvent(tx, { shipmentId: shipment.id, type, actorUserId, at, ...location });
   }
+  if (to === 'ready' || to === 'delivered') {
+    await queueNotices(deps, tx, { shipmentId: shipment.id, kind: to });
+  }
+  await queueWebhooks(tx, shipment, to);
 }
 
 /** Records the first status of a shipment that the transaction has just inserted. */
@@ -103,4 +109,5 @@ export async function recordCreation(
     pointId: null,
     lockerId: null,
   });
+  await queueWebhooks(tx, shipment, 'created');
 }
