@@ -1,6 +1,8 @@
 import { addFullDays } from '@cornerpost/contracts';
 import type { Dependencies } from '@cornerpost/server/dependencies';
+import { queueDueReminders } from '@cornerpost/server/modules/reminders/service';
 import { seedNetwork, type Network } from './network';
+import { sendQueuedNoticesSilently } from './notices';
 import { createParcelActions } from './parcelActions';
 import { listParcelPlans, TRAFFIC_DAYS, type ParcelAction } from './parcelPlans';
 
@@ -19,16 +21,29 @@ function listParcelSteps(deps: Dependencies, network: Network, now: Date): Step[
   });
 }
 
+/** Three runs a day, so that one of them falls in the daytime. */
+function listReminderSteps(deps: Dependencies): Step[] {
+  return Array.from({ length: TRAFFIC_DAYS * 3 }, (_, index) => ({
+    daysAgo: index / 3,
+    run: () => queueDueReminders(deps),
+  }));
+}
+
 /** Replays the last weeks through the real services, on a clock that moves from step to step. */
 export async function seedDatabase(liveDeps: Dependencies): Promise<void> {
   console.log('Seeding the database…');
   const now = liveDeps.clock.now();
   let simulatedTime = addFullDays(now, -TRAFFIC_DAYS);
-  const deps: Dependencies = { ...liveDeps, clock: { now: () => simulatedTime } };
+  const deps: Dependencies = {
+    ...liveDeps,
+    clock: { now: () => simulatedTime },
+    logger: liveDeps.logger.child({}, { level: 'error' }),
+  };
 
-  const steps = listParcelSteps(deps, await seedNetwork(deps), now);
+  const steps = [...listParcelSteps(deps, await seedNetwork(deps), now), ...listReminderSteps(deps)];
   for (const { daysAgo, run } of steps.filter((step) => step.daysAgo >= 0).sort((a, b) => b.daysAgo - a.daysAgo)) {
     simulatedTime = addFullDays(now, -daysAgo);
     await run();
+    await sendQueuedNoticesSilently(deps);
   }
 }

@@ -6,7 +6,7 @@ import { startJobRunner } from '@cornerpost/server/jobs/runner';
 import { createLogger } from '@cornerpost/server/logger';
 import { createSmtpSender } from '@cornerpost/server/messaging/smtp';
 import { createWebhookSender } from '@cornerpost/server/messaging/webhookSender';
-import { deriveKeys } from '@cornerpost/server/secrets';
+import { deriveKeys, generateToken } from '@cornerpost/server/secrets';
 import { startServer } from '@cornerpost/server/server';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
@@ -47,6 +47,7 @@ export async function startDevApi(settings: DevSettings, inbox: Inbox): Promise<
     // Phones reject a self-signed certificate.
     transport: { mode: 'plain' },
     keys: deriveKeys(DEV_SECRET_KEY),
+    whatsAppWebhook: { appSecret: generateToken(), verifyToken: generateToken() },
   };
   const logger = createLogger();
   // Request lines would scroll the sign-in codes out of the terminal.

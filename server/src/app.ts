@@ -25,7 +25,6 @@ import { pointCsvRoutes } from './modules/point-csv/routes';
 import { pointAdminRoutes } from './modules/points/adminRoutes';
 import { pointRoutes } from './modules/points/routes';
 import { pushTokenRoutes } from './modules/push-tokens/routes';
-import { whatsAppRoutes } from './modules/whatsapp/routes';
 import { receiptRoutes } from './modules/receipts/routes';
 import { roleRoutes } from './modules/roles/routes';
 import { shipmentRoutes } from './modules/shipments/routes';
@@ -33,6 +32,7 @@ import { userDirectoryRoutes } from './modules/user-directory/routes';
 import { userRoutes } from './modules/users/routes';
 import { walkingRoutes } from './modules/walking/routes';
 import { webhookRoutes } from './modules/webhooks/routes';
+import { whatsAppRoutes } from './modules/whatsapp/routes';
 import { webBuildRoutes } from './pages/webBuild';
 
 const ROUTERS = [

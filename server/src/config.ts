@@ -13,6 +13,7 @@ export interface Config {
   databaseUrl: string;
   transport: Transport;
   keys: Keys;
+  whatsAppWebhook: { appSecret: string; verifyToken: string };
 }
 
 export interface SmtpConfig {
@@ -24,8 +25,6 @@ export interface WhatsAppConfig {
   apiUrl: string;
   phoneNumberId: string;
   accessToken: string;
-  appSecret: string;
-  verifyToken: string;
 }
 
 interface ProductionConfig extends Config {
@@ -56,7 +55,10 @@ const variablesSchema = databaseVariablesSchema
     TLS_CERT_FILE: fileSchema,
     TLS_KEY_FILE: fileSchema,
     TRUST_PROXY: z.stringbool('must be true or false').default(false),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL', abort: true })
+      // Nodemailer reads options from the query, and some of them weaken TLS or log message bodies.
+      .refine((url) => !new URL(url).search || isLoopbackUrl(url), 'must have no query unless its host is loopback'),
     EMAIL_FROM: requiredSchema.includes('@', 'must hold an e-mail address'),
     WHATSAPP_API_URL: z
       .url({ protocol: /^https?$/, error: 'must be a URL', abort: true })
@@ -109,8 +111,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
       apiUrl: variables.WHATSAPP_API_URL.replace(/\/$/, ''),
       phoneNumberId: variables.WHATSAPP_PHONE_NUMBER_ID,
       accessToken: variables.WHATSAPP_ACCESS_TOKEN,
-      appSecret: variables.WHATSAPP_APP_SECRET,
-      verifyToken: variables.WHATSAPP_VERIFY_TOKEN,
     },
+    whatsAppWebhook: { appSecret: variables.WHATSAPP_APP_SECRET, verifyToken: variables.WHATSAPP_VERIFY_TOKEN },
   };
 }

@@ -5,6 +5,7 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that records each e-mail. `start` reopens the same port after `stop`. */
 export async function startSmtpServer() {
   const emails = [];
+  const rejectionByAddress = new Map();
   let server;
   let port = 0;
 
@@ -19,6 +20,7 @@ export async function startSmtpServer() {
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
       closeTimeout: 1,
+      onRcptTo: ({ address }, _session, callback) => callback(rejectionByAddress.get(address)),
       onData: recordEmail,
     });
     // A client that drops its connection is not a failure of the test.
@@ -38,6 +40,10 @@ export async function startSmtpServer() {
     url: `smtp://127.0.0.1:${port}`,
     getEmailsTo,
     getLastCode,
+    rejectRecipient(address, responseCode, text = `<${address}>: Recipient address rejected`) {
+      rejectionByAddress.set(address, Object.assign(new Error(text), { responseCode }));
+    },
+    acceptRecipient: (address) => rejectionByAddress.delete(address),
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };

@@ -1,6 +1,6 @@
 import type { ShipmentEvent } from '@cornerpost/contracts';
 import { sql } from 'drizzle-orm';
-import { points, shipmentEvents, shipments } from './schema';
+import { merchants, notices, points, shipmentEvents, shipments, users } from './schema';
 
 export const pointSelection = {
   id: points.id,
@@ -11,6 +11,32 @@ export const pointSelection = {
   lon: points.lon,
   timezone: points.timezone,
   hours: points.hours,
+};
+
+/** The query must left-join the user's point and merchant. */
+export const userSelection = {
+  id: users.id,
+  name: users.name,
+  phone: users.phone,
+  email: users.email,
+  notifyChannel: users.notifyChannel,
+  roles: users.roles,
+  activeRole: users.activeRole,
+  pointId: users.pointId,
+  pointName: points.name,
+  merchantId: users.merchantId,
+  merchantName: merchants.name,
+};
+
+export const noticeSelection = {
+  id: notices.id,
+  shipmentId: notices.shipmentId,
+  channel: notices.channel,
+  kind: notices.kind,
+  status: notices.status,
+  attempts: notices.attempts,
+  lastError: notices.lastError,
+  createdAt: notices.createdAt,
 };
 
 /** The events of the selected shipment, oldest first. The query must have a join, or Drizzle omits table names. */
@@ -28,3 +54,10 @@ export const eventsSelection = sql<ShipmentEvent[]>`(
 
 /** The status is a literal, not a parameter, so that prepared statements can use the partial indexes on it. */
 export const isShipmentReady = sql`${shipments.status} = 'ready'`;
+
+/** A resource as a query returns it, with a Date for its `at` time. */
+export type TimedRow<Resource> = Omit<Resource, 'at'> & { at: Date };
+
+export function serializeTimedRow<Row extends { at: Date }>(row: Row): Omit<Row, 'at'> & { at: string } {
+  return { ...row, at: row.at.toISOString() };
+}

@@ -1,7 +1,8 @@
 import type { Contact } from '@cornerpost/contracts';
 import type { Dependencies } from '../dependencies';
+import { buildCodeEmail, type CodePurpose } from './emails/codeEmail';
 
-export type CodePurpose = 'sign_in' | 'add_contact' | 'delete_account';
+export type { CodePurpose };
 
 interface OneTimeCodeMessage {
   contact: Contact;
@@ -9,10 +10,13 @@ interface OneTimeCodeMessage {
   code: string;
 }
 
-export async function sendOneTimeCode(deps: Dependencies, { contact, code }: OneTimeCodeMessage): Promise<void> {
+export async function sendOneTimeCode(
+  deps: Dependencies,
+  { contact, purpose, code }: OneTimeCodeMessage,
+): Promise<void> {
   if (contact.kind === 'phone') {
     await deps.messenger.send({ kind: 'code', to: contact.value, code });
   } else {
-    await deps.emailSender.send({ to: contact.value, subject: 'Your Cornerpost code', text: `Your code is ${code}.` });
+    await deps.emailSender.send({ to: contact.value, ...buildCodeEmail(purpose, code) });
   }
 }

@@ -53,7 +53,7 @@ export interface Messenger {
 
 export interface PushMessage {
   deviceToken: string;
-  kind: 'ready' | 'delivered';
+  kind: NoticeKind;
   shipmentId: string;
   title: string;
   body: string;

@@ -1,6 +1,6 @@
-import { formatLocalDay, listHoursRows } from '@cornerpost/contracts';
+import { formatLocalDay } from '@cornerpost/contracts';
 import type { PhoneMessage, PickupNoticeContent } from './senders';
-import { formatAddress, toSingleLine } from './text';
+import { formatAddress, listHoursLines, toSingleLine } from './text';
 
 interface Template {
   name: string;
@@ -52,10 +52,9 @@ function toParameter(text: string, maxLength: number): string {
 }
 
 function listPickupDetails({ point, pickupDeadline, requireId }: PickupNoticeContent): string[] {
-  const hours = listHoursRows(point.hours).map(({ daysLabel, hoursLabel }) => `${daysLabel} ${hoursLabel}`);
   return [
     toParameter(formatAddress(point), MAX_ADDRESS_CHARACTERS),
-    toParameter(hours.join('; '), MAX_HOURS_CHARACTERS),
+    toParameter(listHoursLines(point).join('; '), MAX_HOURS_CHARACTERS),
     formatLocalDay(pickupDeadline, point.timezone),
     requireId ? 'your pickup code and a photo ID' : 'your pickup code',
   ];

@@ -3,6 +3,7 @@ import { runTransaction, type Transaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { DomainError } from '../../errors';
 import { eraseIdDocuments } from '../id-documents/service';
+import { eraseNotices } from '../notices/service';
 import { redeemOneTimeCode } from '../one-time-codes/service';
 import { anonymizeRecipient, linkParcels, transferParcels } from '../recipients/service';
 import { assertNotLastAdmin } from '../roles/service';
@@ -31,6 +32,7 @@ async function eraseAccount(tx: Transaction, user: UserRow, now: Date): Promise<
   await assertNotLastAdmin(tx, user);
   const shipmentIds = await anonymizeRecipient(tx, user.id, listContacts(user));
   await eraseIdDocuments(tx, shipmentIds);
+  await eraseNotices(tx, shipmentIds);
   await endUserSessions(tx, user.id);
   await updateUser(tx, user.id, { ...ANONYMOUS_USER, deletedAt: now });
 }
