@@ -9,13 +9,17 @@ export default function DeleteAccountRoute(): ReactElement {
   const parcelsQuery = useParcels();
   const deletion = useAccountDeletion();
   const [typedWord, setTypedWord] = useState('');
+  const isConfirmed = typedWord.trim() === DELETION_CONFIRMATION_WORD;
 
   const footer = (
-    <BottomActionBar banner={<ErrorBanner error={deletion.error} />}>
+    <BottomActionBar
+      hint={isConfirmed ? undefined : `Type ${DELETION_CONFIRMATION_WORD} above to continue`}
+      banner={<ErrorBanner error={deletion.error} />}
+    >
       <Button
         label="Delete my account"
         variant="danger"
-        isDisabled={typedWord.trim() !== DELETION_CONFIRMATION_WORD}
+        isDisabled={!isConfirmed}
         isPending={deletion.isPending}
         onPress={deletion.submit}
       />

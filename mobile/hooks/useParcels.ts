@@ -1,6 +1,6 @@
 import { parcelListSchema, type List, type Parcel } from '@cornerpost/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { syncPickupCodes } from './usePickupCode';
+import { syncPickupCodes } from './pickupCodeSync';
 import { fetchParcels } from '@/apis/parcels';
 import { getPersistedOptions } from '@/lib/queryStorage';
 

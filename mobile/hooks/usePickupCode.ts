@@ -1,43 +1,8 @@
 import type { Parcel } from '@cornerpost/contracts';
-import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { acknowledgeCode, requestEncryptedCode } from '@/apis/parcels';
-import { createCodeKeyPair, decryptCode } from '@/lib/codeEncryption';
-import { queryClient } from '@/lib/queryClient';
-import { getCachedCode, removeObsoleteCodes, saveCode, useCachedCode } from '@/store/pickupCodes';
-
-async function retrieveCode(parcelId: string): Promise<string> {
-  const { publicKey, secretKey } = createCodeKeyPair();
-  return decryptCode(await requestEncryptedCode(parcelId, publicKey), secretKey);
-}
-
-/** Retrieves, stores and acknowledges the code, resuming after the last step that succeeded. */
-async function cacheCode(parcel: Parcel): Promise<null> {
-  const cachedCode = getCachedCode(parcel);
-  if (cachedCode?.isAcknowledged) {
-    return null;
-  }
-  const code = cachedCode?.code ?? (await retrieveCode(parcel.id));
-  // The server never repeats an acknowledged code, so it has to be in storage first.
-  const isStored = await saveCode(parcel, { code, isAcknowledged: false });
-  if (isStored) {
-    await acknowledgeCode(parcel.id);
-    await saveCode(parcel, { code, isAcknowledged: true });
-  }
-  return null;
-}
-
-// The store holds the code. The query merges concurrent attempts and keeps the error of the last one.
-function getCodeQueryOptions(parcel: Parcel): { queryKey: QueryKey; queryFn: () => Promise<null> } {
-  return { queryKey: ['pickup-code', parcel.id, parcel.codeVersion], queryFn: () => cacheCode(parcel) };
-}
-
-/** Brings the cached codes in line with a list that has just come from the server. */
-export function syncPickupCodes(parcels: Parcel[]): void {
-  removeObsoleteCodes(parcels);
-  for (const parcel of parcels.filter(({ status }) => status === 'ready')) {
-    void queryClient.prefetchQuery(getCodeQueryOptions(parcel));
-  }
-}
+import { useQuery } from '@tanstack/react-query';
+import { getCodeQueryOptions } from './pickupCodeSync';
+import { useParcels } from './useParcels';
+import { useCachedCode } from '@/store/pickupCodes';
 
 interface PickupCode {
   code: string | undefined;
@@ -45,8 +10,13 @@ interface PickupCode {
   retry: () => void;
 }
 
-/** `parcel` must be ready. */
 export function usePickupCode(parcel: Parcel): PickupCode {
-  const { error, refetch } = useQuery(getCodeQueryOptions(parcel));
-  return { code: useCachedCode(parcel), error, retry: () => void refetch() };
+  const parcelsQuery = useParcels();
+  // Only a fresh list starts a retrieval. A cached parcel could file a replaced code under its old codeVersion.
+  const codeQuery = useQuery({ ...getCodeQueryOptions(parcel), enabled: false });
+  return {
+    code: useCachedCode(parcel),
+    error: parcelsQuery.isFetching ? null : (parcelsQuery.error ?? codeQuery.error),
+    retry: () => void parcelsQuery.refetch(),
+  };
 }

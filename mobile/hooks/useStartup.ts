@@ -9,10 +9,14 @@ import { setApiUrl } from '@/lib/httpClient';
 import { restoreUserData } from '@/lib/session';
 
 /** Connects the app to the device and restores its state behind the splash screen. Returns true once that is done. */
-export function useStartup({ apiUrl, connectivity }: Services): boolean {
+export function useStartup({ apiUrl, connectivity, printer }: Services): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [connectivity]);
+
+  useEffect(() => {
+    printer.removeLeftoverFiles();
+  }, [printer]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

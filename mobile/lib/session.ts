@@ -1,5 +1,5 @@
 import type { Session, User } from '@cornerpost/contracts';
-import { queryClient } from './queryClient';
+import { PROFILE_QUERY_KEY, queryClient } from './queryClient';
 import { loadQueryEntries, removeUnpinnedQueryEntries, unloadQueryEntries } from './queryStorage';
 import { listUserKeys, removeUserValues } from './userStorage';
 import { resetUserStores, restoreUserStores } from '@/store/createUserStore';
@@ -35,7 +35,7 @@ export async function endSession(reason: SignOutReason): Promise<void> {
 /** Removes the lists of a point or merchant. The user's own parcels are pinned and stay. */
 function removeStaffData(): void {
   removeUnpinnedQueryEntries();
-  queryClient.removeQueries({ predicate: ({ meta }) => meta?.isPinned === false });
+  queryClient.removeQueries({ predicate: ({ meta, queryKey }) => !meta?.isPinned && queryKey !== PROFILE_QUERY_KEY });
 }
 
 /** Stores the server's current view of the user, and leaves the active role if it was revoked. */

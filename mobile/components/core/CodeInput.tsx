@@ -8,7 +8,7 @@ import { useFieldFocus } from './useFieldFocus';
 import { SPACING } from '@/constants/design';
 import { extractCode } from '@/lib/extractCode';
 
-interface CodeInputProps extends Pick<TextInputProps, 'autoFocus' | 'autoComplete' | 'editable'> {
+interface CodeInputProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   value: string;
   onChangeText: (digits: string) => void;
@@ -28,7 +28,7 @@ export function CodeInput({
   ...inputProps
 }: CodeInputProps): ReactElement {
   const { containerRef, isFocused, handleFocus, handleBlur } = useFieldFocus();
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
+  const activeIndex = isFocused && inputProps.editable !== false ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
   function handleChangeText(text: string): void {
     const digits = extractCode(text);

@@ -59,7 +59,7 @@ export function Dialog({
       <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
           <View onAccessibilityEscape={handleRequestClose} style={styles.card}>
-            <ScreenScrollView>
+            <ScreenScrollView style={styles.content}>
               <View style={styles.heading}>
                 <IconTile icon={icon} size={52} color={isDestructive ? COLORS.dangerText : COLORS.selection} />
                 <AppText role="heading" variant="heading" align="center">
@@ -113,6 +113,8 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.raisedLow,
   },
+  // A ScrollView grows by default, which would stretch the card to the full height.
+  content: { flexGrow: 0 },
   heading: { alignItems: 'center', gap: SPACING.md, marginTop: SPACING.stack },
   buttons: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.screen },
   button: { minHeight: 48 },

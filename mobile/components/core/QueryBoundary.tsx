@@ -10,6 +10,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNow } from '@/hooks/useNow';
 import { getErrorText } from '@/lib/errorText';
 import { formatLastUpdated } from '@/lib/format';
+import { hasErrorCode } from '@/lib/requestError';
 
 /** The part of a React Query result that decides what a screen shows. */
 interface QueryState<Data> {
@@ -24,7 +25,8 @@ interface QueryState<Data> {
 export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactElement {
   const isOnline = useIsOnline();
   const message = formatLastUpdated(query.dataUpdatedAt, useNow());
-  if (isOnline && query.error) {
+  const isReconnecting = query.isFetching && hasErrorCode(query.error, 'offline');
+  if (isOnline && query.error && !isReconnecting) {
     const action = { label: 'Retry', onPress: () => void query.refetch(), isPending: query.isFetching };
     return (
       <Banner icon="sync-problem" color={COLORS.warning} title="Could not refresh" message={message} action={action} />

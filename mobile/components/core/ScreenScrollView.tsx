@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { FieldTrackingContext } from './useFieldFocus';
 import { useRefreshControl } from './useRefreshControl';
 import { SPACING } from '@/constants/design';
@@ -10,11 +10,12 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 
 interface ScreenScrollViewProps {
   onRefresh?: () => Promise<unknown>;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Scrolls the focused field into view when it gains focus and when the keyboard shrinks the viewport. */
-export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({ onRefresh, style, children }: ScreenScrollViewProps): ReactElement {
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -52,6 +53,7 @@ export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps)
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       refreshControl={refreshControl}
+      style={style}
       contentContainerStyle={styles.container}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       onScroll={({ nativeEvent }) => {

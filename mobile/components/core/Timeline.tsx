@@ -16,7 +16,7 @@ import { SectionLabel } from './SectionLabel';
 import { COLORS, getTint, RADII, SPACING } from '@/constants/design';
 import { formatDateTime } from '@/lib/format';
 
-const STATUS_ICONS: Record<ShipmentStatus, IconName> = {
+export const STATUS_ICONS: Record<ShipmentStatus, IconName> = {
   created: 'receipt-long',
   in_transit: 'local-shipping',
   ready: 'inventory-2',

@@ -55,5 +55,5 @@ export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { fontFamily: FONTS.bold, fontSize: 11, color: COLORS.background },
+  badge: { end: -9, fontFamily: FONTS.bold, fontSize: 11, color: COLORS.background },
 });

@@ -1,6 +1,7 @@
 import type { Parcel } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { ParcelPointCard } from './ParcelPointCard';
+import { ParcelStatusCard } from './ParcelStatusCard';
 import { PickupCodeCard } from './PickupCodeCard';
 import { EmptyState, goBack, Timeline } from '@/components/core';
 
@@ -17,7 +18,7 @@ export function ParcelDetail({ parcel }: { parcel: Parcel | undefined }): ReactE
   }
   return (
     <>
-      {parcel.status === 'ready' && <PickupCodeCard parcel={parcel} />}
+      {parcel.status === 'ready' ? <PickupCodeCard parcel={parcel} /> : <ParcelStatusCard status={parcel.status} />}
       <ParcelPointCard parcel={parcel} />
       <Timeline events={parcel.events} status={parcel.status} />
     </>

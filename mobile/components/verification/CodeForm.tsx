@@ -1,7 +1,7 @@
 import { CODE_LENGTH, SIGN_IN_CODE_TTL_MINUTES } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { LockBanner } from './LockBanner';
-import { Button, CodeInput, ErrorBanner, IconTile, Row } from '@/components/core';
+import { Button, CodeInput, CompactRow, ErrorBanner, IconTile } from '@/components/core';
 import { COLORS } from '@/constants/design';
 import { useCodeEntry, type VerificationPurpose } from '@/hooks/useVerification';
 import { getErrorText } from '@/lib/errorText';
@@ -31,10 +31,10 @@ export function CodeForm({ purpose, sentCode, onVerified }: CodeFormProps): Reac
 
   return (
     <>
-      <Row
+      <CompactRow
         leading={<IconTile icon={channel.icon} color={COLORS.success} />}
         title={formatContact(sentCode.contact)}
-        subtitle={`Sent by ${channel.name}. Valid for ${SIGN_IN_CODE_TTL_MINUTES} minutes.`}
+        subtitle={`Sent by ${channel.name}. The code is valid for ${SIGN_IN_CODE_TTL_MINUTES} minutes.`}
       />
       <CodeInput
         label={`${CODE_LENGTH}-digit code`}
