@@ -1,8 +1,9 @@
 import path from 'node:path';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
 import { AppState } from 'react-native';
 import { createFakeServices } from './fakeServices';
@@ -24,7 +25,7 @@ AppState.addEventListener.mockImplementation((_event, listener) => {
 
 /** Ends the app as killing its process does: memory is lost and storage stays. */
 export async function stopApp() {
-  cleanup();
+  await cleanupAsync();
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await clearUserData();
   closeAppConnections();
@@ -78,7 +79,8 @@ export function setAppState(state) {
 /** Waits for an enabled control and presses it. Of several matches it takes the last, which is the one in a dialog. */
 export async function pressControl(role, name) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  fireEvent.press(controls.at(-1));
+  await flushPromises();
 }
 
 export function pressButton(name) {
@@ -87,10 +89,16 @@ export function pressButton(name) {
 
 export async function openTab(title) {
   const tabs = await screen.findAllByLabelText(new RegExp(`^${title}(,|$)`));
-  await act(async () => fireEvent.press(tabs.at(-1)));
+  fireEvent.press(tabs.at(-1));
+  await flushPromises();
+}
+
+export function openLink(href) {
+  act(() => router.navigate(href));
 }
 
 export async function typeText(label, text) {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  fireEvent.changeText(input, text);
+  await flushPromises();
 }

@@ -1,4 +1,5 @@
 export { server } from './server';
 export { network } from './network';
 export * from './app';
+export { createFakePushGateway } from './fakeServices';
 export * from './signIn';

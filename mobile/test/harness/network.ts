@@ -91,8 +91,8 @@ export const network = {
 
   /** The server handles the request, which resolves `handled`. The app gets the response on `release()`. */
   holdNextResponse(name) {
-    let release;
-    const released = new Promise((resolve) => (release = resolve));
+    let sendResponse;
+    const released = new Promise((resolve) => (sendResponse = resolve));
     const handled = new Promise((resolve) => {
       faults.push({
         name,
@@ -102,6 +102,13 @@ export const network = {
         },
       });
     });
+
+    async function release() {
+      sendResponse();
+      // The response is already in the app's socket, so the app has read it by the end of a call to the other process.
+      await server.queryRows('select 1');
+    }
+
     return { handled, release };
   },
 };
