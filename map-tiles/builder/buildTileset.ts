@@ -20,10 +20,12 @@ const BASE_LEVELS = [
 export function buildTileset(countryCode: string, detailFeatures: DetailFeature[], detailCredits: string[]): Tileset {
   const atlas = loadAtlas(countryCode);
   const settlementLabels = listSettlementLabels(countryCode);
-  if (settlementLabels.length === 0) {
+  const [largestCity] = settlementLabels;
+  if (!largestCity) {
     throw new Error(`GeoNames has no settlement for countryCode "${countryCode}"`);
   }
-  const bounds = getEnclosingBounds(settlementLabels);
+  // Islands beyond the antimeridian, such as the Chathams, would stretch the bounds around the world.
+  const bounds = getEnclosingBounds(settlementLabels.filter(({ lon }) => Math.abs(lon - largestCity.lon) < 180));
   return {
     bounds,
     credits: [...detailCredits, ...atlas.credits, 'GeoNames'],

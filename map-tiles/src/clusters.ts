@@ -2,7 +2,7 @@ import type { Coordinates, Point } from '@cornerpost/contracts';
 import Supercluster from 'supercluster';
 import { containsCoordinates } from './bounds';
 import { getTileRange, getTileRangeBounds } from './tileRange';
-import { getVisibleBounds, TILE_SIZE_PIXELS, type Viewport } from './viewport';
+import { getVisibleBounds, getWorldSizePixels, type Viewport } from './viewport';
 
 interface BasePin extends Coordinates {
   key: string;
@@ -23,7 +23,7 @@ export type Pin = PointPin | ClusterPin;
 
 type ClusterIndex = Supercluster<{ point: Point }, object>;
 
-export const CLUSTER_RADIUS_PIXELS = 48;
+export const CLUSTER_RADIUS_PIXELS = 50;
 
 // Indexing every zoom of 10,000 points would block Hermes for over a second. An index therefore covers one zoom, and
 // only the blocks of 4 × 4 tiles that are in view.
@@ -32,11 +32,12 @@ const BLOCK_ZOOM_OFFSET = 2;
 const lastIndexByPoints = new WeakMap<Point[], { key: string; index: ClusterIndex }>();
 
 function buildClusterIndex(points: Point[], zoom: number): ClusterIndex {
+  // With the whole world as its extent, the single level 0 can stand for a fractional zoom.
   const index: ClusterIndex = new Supercluster({
     radius: CLUSTER_RADIUS_PIXELS,
-    extent: TILE_SIZE_PIXELS,
-    minZoom: zoom,
-    maxZoom: zoom,
+    extent: getWorldSizePixels(zoom),
+    minZoom: 0,
+    maxZoom: 0,
   });
   return index.load(
     points.map((point) => ({
@@ -48,7 +49,7 @@ function buildClusterIndex(points: Point[], zoom: number): ClusterIndex {
 }
 
 function getClusterIndex(points: Point[], viewport: Viewport, zoom: number): ClusterIndex {
-  const blockZoom = Math.max(0, zoom - BLOCK_ZOOM_OFFSET);
+  const blockZoom = Math.max(0, Math.floor(zoom) - BLOCK_ZOOM_OFFSET);
   const blockBounds = getTileRangeBounds(getTileRange(getVisibleBounds(viewport), blockZoom), blockZoom);
   const key = JSON.stringify([zoom, blockBounds]);
   const lastIndex = lastIndexByPoints.get(points);
@@ -65,11 +66,11 @@ export function createPointPin(point: Point, { lat, lon }: Coordinates = point):
   return { type: 'point', key: point.id, point, lat, lon };
 }
 
-/** Returns the pins in the viewport, clustered as they are at the whole number `zoom`. */
+/** Returns the pins in the viewport, clustered as they are at `zoom`. */
 export function clusterPoints(points: Point[], viewport: Viewport, zoom: number): Pin[] {
   const index = getClusterIndex(points, viewport, zoom);
   const { west, south, east, north } = getVisibleBounds(viewport);
-  return index.getClusters([west, south, east, north], zoom).map(({ properties, geometry }) => {
+  return index.getClusters([west, south, east, north], 0).map(({ properties, geometry }) => {
     if ('point' in properties) {
       return createPointPin(properties.point);
     }

@@ -14,6 +14,7 @@ import { getMetersPerPixel, MAX_ZOOM, projectToScreen, unprojectFromScreen, type
 export const PIN_SIZE_PIXELS = 44;
 
 const MAX_PIN_COUNT = 150;
+const CLUSTER_ZOOM_STEP = 0.25;
 // Farther out, a highlighted point stays in its cluster.
 const MIN_HIGHLIGHT_ZOOM = 10;
 
@@ -35,13 +36,13 @@ function spreadCluster(cluster: ClusterPin, viewport: Viewport): PointPin[] {
 }
 
 function listClusteredPins(points: Point[], viewport: Viewport, maxCount: number): Pin[] {
-  let zoom = Math.floor(viewport.zoom);
+  let zoom = Math.floor(viewport.zoom / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP;
   let pins = clusterPoints(points, viewport, zoom);
   if (zoom === MAX_ZOOM) {
     return pins.flatMap((pin) => (pin.type === 'cluster' ? spreadCluster(pin, viewport) : pin)).slice(0, maxCount);
   }
   while (pins.length > maxCount) {
-    zoom -= 1;
+    zoom -= 2 * CLUSTER_ZOOM_STEP;
     pins = clusterPoints(points, viewport, zoom);
   }
   return pins;
@@ -59,7 +60,7 @@ function displacePin(pin: Pin, obstacle: Coordinates, viewport: Viewport): Pin {
 
 /** If `pin` is a cluster that holds `point`, returns a pin for the point and another for the rest. */
 function extractPoint(pin: Pin, point: Point, viewport: Viewport): Pin[] {
-  if (pin.type === 'point' || getDistancePixels(pin, point, Math.floor(viewport.zoom)) > 4 * CLUSTER_RADIUS_PIXELS) {
+  if (pin.type === 'point' || getDistancePixels(pin, point, viewport.zoom) > 4 * CLUSTER_RADIUS_PIXELS) {
     return [pin];
   }
   const others = pin.listPoints().filter(({ id }) => id !== point.id);
@@ -83,7 +84,7 @@ export function listPins(points: Point[], viewport: Viewport, highlightedPoint: 
 
 /** Returns a zoom at which `cluster` has split and its points are still near the centre. */
 export function getExpansionZoom(cluster: ClusterPin, currentZoom: number): number {
-  const zoom = Math.floor(currentZoom);
+  const zoom = Math.round(currentZoom);
   const radius = cluster.listPoints().reduce((max, point) => Math.max(max, getDistancePixels(cluster, point, zoom)), 0);
   return Math.min(MAX_ZOOM, zoom + Math.max(1, Math.ceil(Math.log2(CLUSTER_RADIUS_PIXELS / radius))));
 }

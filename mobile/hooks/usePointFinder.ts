@@ -31,8 +31,8 @@ export interface PointFinder {
   showCity: (city: City) => void;
   showUser: () => void;
   clearSelection: () => void;
-  /** Closes the search results, or else the point sheet. Returns false if neither is open. */
-  dismissTopLayer: () => boolean;
+  /** Closes the search results, or else the point sheet. Null if neither is open. */
+  dismissTopLayer: (() => void) | null;
 }
 
 /** `user` follows the user and the nearest point, or shows the country while there is no position. */
@@ -102,14 +102,7 @@ export function usePointFinder(allPoints = NO_POINTS, userCoordinates: Coordinat
     setFocusRequest({ type: 'fixed', focus });
   }
 
-  function dismissTopLayer(): boolean {
-    if (searchText !== '') {
-      setSearchText('');
-      return true;
-    }
-    clearSelection();
-    return selectedPoint !== null;
-  }
+  const dismissSheet = selectedPoint && clearSelection;
 
   return {
     allPoints,
@@ -141,6 +134,6 @@ export function usePointFinder(allPoints = NO_POINTS, userCoordinates: Coordinat
       setFocusRequest({ type: 'user' });
     },
     clearSelection,
-    dismissTopLayer,
+    dismissTopLayer: searchText === '' ? dismissSheet : () => setSearchText(''),
   };
 }

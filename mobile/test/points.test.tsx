@@ -72,7 +72,7 @@ test('acceptance check 8: without location permission, the country and the city 
 
   await openPointsTab(createFakeLocation({ status: 'denied' }));
 
-  expect(await screen.findByText('No access to your location')).toBeVisible();
+  expect(await screen.findByText('No location access')).toBeVisible();
   expect(screen.getByTestId('map')).toHaveProp('focus', { bounds: TILESET.bounds });
   expect(screen.getByRole('button', { name: 'Pin of Kiosk Madrid' })).toBeVisible();
   expect(screen.getByLabelText('Search by city')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { Point } from '@cornerpost/contracts';
 import { type City, describeCity, searchCities, TILESET } from '@cornerpost/map-tiles';
 import { createElement, getElement } from './dom';
+import { isModal } from './host';
 
 function createOption(city: City, index: number, isActive: boolean): HTMLElement {
   return createElement(
@@ -71,8 +72,8 @@ export function startCitySearch(points: Point[], onSelect: (city: City) => void)
   // Otherwise the field would lose focus, and the popup close, before the click arrives.
   popup.addEventListener('mousedown', (event) => event.preventDefault());
 
-  // A modal has the focus already; an inline map must not take it from the checkout form.
-  if (document.hasFocus() && matchMedia('(pointer: fine)').matches) {
+  // An inline map must not take the focus from the checkout form, nor a phone's keyboard cover the map.
+  if (isModal && matchMedia('(pointer: fine)').matches) {
     input.focus();
   }
 }

@@ -5,6 +5,7 @@ const OPAQUE_ORIGIN = 'null';
 const searchParams = new URLSearchParams(location.search);
 
 export const initialCityName = searchParams.get('city') ?? '';
+export const isModal = searchParams.get('mode') === 'modal';
 
 export function postToHost(message: FrameMessage): void {
   const hostOrigin = searchParams.get('origin') ?? location.origin;

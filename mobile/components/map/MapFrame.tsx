@@ -3,6 +3,7 @@ import {
   layOutLabels,
   listDistanceRings,
   listPins,
+  MAP_COLORS,
   projectToScreen,
   TILESET,
   type Camera,
@@ -10,7 +11,7 @@ import {
   type PixelSize,
 } from '@cornerpost/map-tiles';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { listControlBoxes } from './MapControls';
 import { MapLabel } from './MapLabel';
@@ -44,11 +45,15 @@ export function MapFrame(props: MapFrameProps): ReactElement {
     transform: [{ scale: liveCamera.get().resolution / drawnCamera.resolution }],
   }));
 
-  const viewport = useMemo(
+  const viewport = { ...camera, ...size };
+  const drawnViewport = useMemo(
     () => ({ ...camera, width: size.width + 2 * OVERSCAN_PIXELS, height: size.height + 2 * OVERSCAN_PIXELS }),
     [camera, size],
   );
-  const pins = useMemo(() => listPins(points, viewport, highlightedPoint), [points, viewport, highlightedPoint]);
+  const pins = useMemo(
+    () => listPins(points, drawnViewport, highlightedPoint),
+    [points, drawnViewport, highlightedPoint],
+  );
   const userBox = userCoordinates && {
     ...projectToScreen(viewport, userCoordinates),
     width: USER_DOT_SIZE,
@@ -58,16 +63,16 @@ export function MapFrame(props: MapFrameProps): ReactElement {
   const labels = layOutLabels(TILESET, viewport, [
     ...pins.map((pin) => getPinBox(viewport, pin)),
     ...(userBox ? [userBox, ...rings.map((ring) => getRingLabelBox(userBox, ring))] : []),
-    ...listControlBoxes(size, insets).map((box) => ({
-      ...box,
-      x: box.x + OVERSCAN_PIXELS,
-      y: box.y + OVERSCAN_PIXELS,
-    })),
+    ...listControlBoxes(size, insets),
   ]);
 
   return (
     <Animated.View style={[styles.frame, frameStyle]}>
-      <MapShapes viewport={viewport}>{userBox && <DistanceRings center={userBox} rings={rings} />}</MapShapes>
+      <View style={styles.shapes}>
+        <MapShapes viewport={drawnViewport}>
+          {userCoordinates && <DistanceRings center={projectToScreen(drawnViewport, userCoordinates)} rings={rings} />}
+        </MapShapes>
+      </View>
       {labels.map((label) => (
         <MapMarker key={label.name} box={label} style={constantSizeStyle}>
           <MapLabel label={label} />
@@ -79,20 +84,21 @@ export function MapFrame(props: MapFrameProps): ReactElement {
             <RingLabel ring={ring} />
           </MapMarker>
         ))}
-      {userBox && (
-        <MapMarker box={userBox} style={constantSizeStyle}>
-          <UserDot />
-        </MapMarker>
-      )}
       {pins.map((pin) => (
         <MapMarker key={pin.key} box={getPinBox(viewport, pin)} style={constantSizeStyle} isInteractive>
           <MapPin pin={pin} isHighlighted={pin.key === highlightedPoint?.id} onPress={() => onPinPress(pin)} />
         </MapMarker>
       ))}
+      {userBox && (
+        <MapMarker box={userBox} style={constantSizeStyle}>
+          <UserDot />
+        </MapMarker>
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', inset: -OVERSCAN_PIXELS, pointerEvents: 'box-none' },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  shapes: { position: 'absolute', inset: -OVERSCAN_PIXELS, backgroundColor: MAP_COLORS.water, pointerEvents: 'none' },
 });

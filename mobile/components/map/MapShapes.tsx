@@ -1,6 +1,5 @@
-import { listShapes, MAP_COLORS, TILESET, type Viewport } from '@cornerpost/map-tiles';
+import { listShapes, TILESET, type Viewport } from '@cornerpost/map-tiles';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 interface MapShapesProps {
@@ -12,26 +11,20 @@ interface MapShapesProps {
 export function MapShapes({ viewport, children }: MapShapesProps): ReactElement {
   const shapes = useMemo(() => listShapes(TILESET, viewport), [viewport]);
   return (
-    <View style={styles.water}>
-      <Svg width={viewport.width} height={viewport.height}>
-        {shapes.map(({ key, pathData, origin, scale, color, lineWidth }) => (
-          <Path
-            key={key}
-            d={pathData}
-            transform={`matrix(${scale} 0 0 ${scale} ${origin.x} ${origin.y})`}
-            fill={lineWidth ? 'none' : color}
-            stroke={lineWidth ? color : 'none'}
-            strokeWidth={lineWidth && lineWidth / scale}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
-        ))}
-        {children}
-      </Svg>
-    </View>
+    <Svg width={viewport.width} height={viewport.height}>
+      {shapes.map(({ key, pathData, origin, scale, color, lineWidth }) => (
+        <Path
+          key={key}
+          d={pathData}
+          transform={`matrix(${scale} 0 0 ${scale} ${origin.x} ${origin.y})`}
+          fill={lineWidth ? 'none' : color}
+          stroke={lineWidth ? color : 'none'}
+          strokeWidth={lineWidth && lineWidth / scale}
+          strokeLinecap="round"
+          strokeLinejoin="bevel"
+        />
+      ))}
+      {children}
+    </Svg>
   );
 }
-
-const styles = StyleSheet.create({
-  water: { backgroundColor: MAP_COLORS.water, pointerEvents: 'none' },
-});

@@ -1,15 +1,19 @@
 import { getBoundsAround, TILESET } from '@cornerpost/map-tiles';
 import { createPoint, createScatteredPoints, MADRID } from '@cornerpost/map-tiles/test';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { VectorMap } from './VectorMap';
+import { FONT_ASSETS } from '@/constants/fonts';
 import { ServicesContext } from '@/context/services';
 import { createFakeServices } from '@/test/harness/fakeServices';
 
 // Pins and labels are hidden from screen readers, which use the list.
 const HIDDEN = { includeHiddenElements: true };
 const SIZE = { width: 400, height: 800 };
+
+beforeAll(() => loadAsync(FONT_ASSETS));
 
 beforeEach(() => jest.useFakeTimers());
 

@@ -5,7 +5,7 @@ import { useDeviceActions } from '@/hooks/useDeviceActions';
 import type { LocationFailure } from '@/lib/device/location';
 
 const TEXTS: Record<LocationFailure, { title: string; message: string }> = {
-  denied: { title: 'No access to your location', message: 'Allow it, or search by city.' },
+  denied: { title: 'No location access', message: 'Allow it, or search by city.' },
   disabled: { title: 'Your phone’s location is off', message: 'Turn it on, or search by city.' },
   unavailable: { title: 'We could not find you', message: 'Try again, or search by city.' },
 };

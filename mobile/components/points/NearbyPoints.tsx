@@ -1,29 +1,17 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactElement } from 'react';
 import { LocationBanner } from './LocationBanner';
-import { OpenNowChip } from './OpenNowChip';
 import { PointListSheet } from './PointListSheet';
 import { PointSheet } from './PointSheet';
 import { SearchableMap } from './SearchableMap';
 import { useMapLayout } from './useMapLayout';
 import { Button, IconButton } from '@/components/core';
 import { COLORS } from '@/constants/design';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { usePointFinder } from '@/hooks/usePointFinder';
 import { usePoints } from '@/hooks/usePoints';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useUserLocation } from '@/hooks/useUserLocation';
-
-/** `onPress` returns whether it handled Android's back button. */
-function useBackButton(onPress: () => boolean): void {
-  const isFocused = useIsFocused();
-  const handlePress = useEffectEvent(() => isFocused && onPress());
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handlePress());
-    return () => subscription.remove();
-  }, []);
-}
 
 /** The content of the Points tab. */
 export function NearbyPoints(): ReactElement {
@@ -41,6 +29,7 @@ export function NearbyPoints(): ReactElement {
     finder.showUser();
   }
 
+  const nearestLabel = finder.isOpenNowOnly ? 'Nearest open' : 'Nearest';
   const locateButton = (
     <IconButton
       icon={coordinates && !isLocating ? 'my-location' : 'location-searching'}
@@ -52,13 +41,12 @@ export function NearbyPoints(): ReactElement {
 
   return (
     <SearchableMap finder={finder} layout={layout} pointsQuery={pointsQuery} button={locateButton}>
-      <OpenNowChip isChecked={finder.isOpenNowOnly} onPress={finder.toggleOpenNowOnly} />
       {selectedPoint ? (
         <PointSheet
           layout={layout}
           point={selectedPoint}
           userCoordinates={coordinates}
-          isNearest={selectedPoint === finder.nearestPoint}
+          badgeLabel={selectedPoint === finder.nearestPoint ? nearestLabel : undefined}
           action={
             <Button label="Directions" icon="directions-walk" onPress={() => void openDirections(selectedPoint)} />
           }
@@ -70,7 +58,7 @@ export function NearbyPoints(): ReactElement {
           pointsQuery={pointsQuery}
           pointsInView={finder.pointsInView}
           userCoordinates={coordinates}
-          isOpenNowOnly={finder.isOpenNowOnly}
+          openNowFilter={{ isChecked: finder.isOpenNowOnly, onPress: finder.toggleOpenNowOnly }}
           onPointPress={finder.showPoint}
         >
           {failure && !finder.hasChosenArea && (

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/core';
-import { COLORS, RADII, SPACING } from '@/constants/design';
+import { COLORS, getTint, RADII, SPACING } from '@/constants/design';
 
-interface OpenNowChipProps {
+export interface OpenNowChipProps {
   isChecked: boolean;
   onPress: () => void;
 }
 
 export function OpenNowChip({ isChecked, onPress }: OpenNowChipProps): ReactElement {
-  const color = isChecked ? COLORS.background : COLORS.text;
+  const color = isChecked ? COLORS.selection : COLORS.secondaryText;
   return (
     <Touchable
       role="checkbox"
@@ -30,14 +30,12 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: 6,
-    marginLeft: SPACING.screen,
     paddingHorizontal: SPACING.stack,
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: COLORS.border,
-    backgroundColor: COLORS.raisedHigh,
+    backgroundColor: COLORS.raised,
   },
-  checked: { backgroundColor: COLORS.selection },
+  checked: getTint(COLORS.selection),
 });

@@ -8,10 +8,10 @@ import { useWalkingRoute } from '@/hooks/usePoints';
 interface PointDistanceProps {
   from: Coordinates;
   to: Coordinates;
-  isNearest: boolean;
+  badgeLabel?: string;
 }
 
-export function PointDistance({ from, to, isNearest }: PointDistanceProps): ReactElement {
+export function PointDistance({ from, to, badgeLabel }: PointDistanceProps): ReactElement {
   const route = useWalkingRoute(from, to);
   return (
     <View style={styles.strip}>
@@ -23,13 +23,14 @@ export function PointDistance({ from, to, isNearest }: PointDistanceProps): Reac
           <AppText variant="caption">{`about ${Math.max(1, Math.round(route.durationSeconds / 60))} min walk`}</AppText>
         )}
       </View>
-      {isNearest && <Badge label="Nearest" />}
+      {badgeLabel !== undefined && <Badge label={badgeLabel} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -38,5 +39,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
     backgroundColor: COLORS.card,
   },
-  text: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.stack },
+  text: {
+    flex: 1,
+    minWidth: 120,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.stack,
+  },
 });

@@ -5,6 +5,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MapSheet } from './MapSheet';
+import { OpenNowChip, type OpenNowChipProps } from './OpenNowChip';
 import { PointRow } from './PointRow';
 import type { MapLayout } from './useMapLayout';
 import { AppText, ErrorBanner, SectionLabel, Skeletons } from '@/components/core';
@@ -15,20 +16,20 @@ interface PointListSheetProps {
   pointsQuery: UseQueryResult<Point[]>;
   pointsInView: Point[];
   userCoordinates?: Coordinates | null;
-  isOpenNowOnly?: boolean;
+  openNowFilter?: OpenNowChipProps;
   onPointPress: (point: Point) => void;
   /** Shown above the list. */
   children: ReactNode;
 }
 
 export function PointListSheet(props: PointListSheetProps): ReactElement {
-  const { layout, pointsQuery, pointsInView, userCoordinates, isOpenNowOnly, onPointPress, children } = props;
+  const { layout, pointsQuery, pointsInView, userCoordinates, openNowFilter, onPointPress, children } = props;
 
   function renderEmptyList(): ReactElement {
     if (pointsQuery.data) {
       return (
         <AppText color={COLORS.secondaryText}>
-          {isOpenNowOnly
+          {openNowFilter?.isChecked
             ? 'No point here is open now. Zoom out or turn off the filter.'
             : 'No pickup points here. Zoom out or search by city.'}
         </AppText>
@@ -51,7 +52,10 @@ export function PointListSheet(props: PointListSheetProps): ReactElement {
           pointsQuery.data && (
             <View style={styles.header}>
               {children}
-              <SectionLabel>{`${formatPointCount(pointsInView.length)} in view`}</SectionLabel>
+              <View style={styles.titleRow}>
+                <SectionLabel>{`${formatPointCount(pointsInView.length)} in view`}</SectionLabel>
+                {openNowFilter && <OpenNowChip {...openNowFilter} />}
+              </View>
             </View>
           )
         }
@@ -68,4 +72,11 @@ export function PointListSheet(props: PointListSheetProps): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.screen },
   header: { gap: SPACING.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
 });

@@ -23,7 +23,7 @@ interface PointSheetProps {
   layout: MapLayout;
   point: Point;
   userCoordinates?: Coordinates | null;
-  isNearest?: boolean;
+  badgeLabel?: string;
   /** The main button. It stays in view while the rest scrolls. */
   action: ReactNode;
   onClose: () => void;
@@ -33,7 +33,7 @@ export function PointSheet({
   layout,
   point,
   userCoordinates,
-  isNearest = false,
+  badgeLabel,
   action,
   onClose,
 }: PointSheetProps): ReactElement {
@@ -54,7 +54,7 @@ export function PointSheet({
             >
               <OpenStateText point={point} />
             </Row>
-            {userCoordinates && <PointDistance from={userCoordinates} to={point} isNearest={isNearest} />}
+            {userCoordinates && <PointDistance from={userCoordinates} to={point} badgeLabel={badgeLabel} />}
             <WeeklyHours point={point} />
           </View>
         </BottomSheetScrollView>

@@ -1,14 +1,18 @@
 import type { Point } from '@cornerpost/contracts';
 import { searchCities, searchPoints, TILESET } from '@cornerpost/map-tiles';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { isPoint, SearchResults, type SearchResult } from './SearchResults';
 import { SEARCH_BAR_HEIGHT, type MapLayout } from './useMapLayout';
 import { SearchField, StaleDataBanner } from '@/components/core';
-import { COLORS, RADII, SPACING } from '@/constants/design';
+import { applyOpacity, COLORS, RADII, SPACING } from '@/constants/design';
 import { useServices } from '@/context/services';
 import type { PointFinder } from '@/hooks/usePointFinder';
+
+// Keeps the status bar legible over pins.
+const SCRIM_COLORS = [applyOpacity(COLORS.background, 0.9), applyOpacity(COLORS.background, 0)] as const;
 
 interface SearchableMapProps {
   finder: PointFinder;
@@ -18,7 +22,7 @@ interface SearchableMapProps {
   onPointResultPress?: (point: Point) => void;
   /** Shown beside the search field. */
   button: ReactNode;
-  /** Shown over the map, below the search field. */
+  /** The sheet. */
   children: ReactNode;
 }
 
@@ -65,10 +69,12 @@ export function SearchableMap({
       </View>
       <View aria-hidden={isSearching} style={[StyleSheet.absoluteFill, { paddingTop: layout.searchBottom }]}>
         <PointsMapView {...finder.mapProps} insets={layout.mapInsets} />
+        <LinearGradient colors={SCRIM_COLORS} style={[styles.scrim, { height: layout.searchBottom }]} />
         <View onLayout={({ nativeEvent }) => layout.setBannerHeight(nativeEvent.layout.height)} style={styles.banner}>
           {pointsQuery.data && <StaleDataBanner query={pointsQuery} />}
         </View>
-        {children}
+        {/* Remounted after a search, the sheet is collapsed again and leaves the result in view. */}
+        {!isSearching && children}
       </View>
       {isSearching && (
         <KeyboardAvoidingView
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
     height: SEARCH_BAR_HEIGHT,
     paddingHorizontal: SPACING.screen,
   },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   searchField: { flex: 1 },
   // A banner is translucent, and the map must not show through its text.
   banner: {

@@ -7,7 +7,7 @@ export const SEARCH_BAR_HEIGHT = 62;
 
 // A collapsed sheet has `maxHeight`, unless that would take more than `maxWindowShare` of a small phone.
 const SHEET_SIZES = {
-  list: { maxHeight: 240, maxWindowShare: 0.32 },
+  list: { maxHeight: 240, maxWindowShare: 0.35 },
   pickerList: { maxHeight: 380, maxWindowShare: 0.45 },
   point: { maxHeight: 308, maxWindowShare: 0.44 },
 };

@@ -12,9 +12,14 @@ type MessageHandler = (message: FrameMessage) => void;
 const serverOrigin = new URL((document.currentScript as HTMLScriptElement).src).origin;
 const handlerByFrame = new WeakMap<HTMLIFrameElement, MessageHandler>();
 
-export function createFrame({ city }: MapOptions, onMessage: MessageHandler): HTMLIFrameElement {
+export function createFrame(
+  mode: 'inline' | 'modal',
+  { city }: MapOptions,
+  onMessage: MessageHandler,
+): HTMLIFrameElement {
   const url = new URL('/embed/map', serverOrigin);
   url.searchParams.set('origin', window.origin);
+  url.searchParams.set('mode', mode);
   if (city) {
     url.searchParams.set('city', city);
   }

@@ -27,7 +27,7 @@ function mountInlineMaps(): void {
     if (container.querySelector('iframe')) {
       continue;
     }
-    const frame = createFrame({ city: container.dataset.cornerpostCity }, (message) => {
+    const frame = createFrame('inline', { city: container.dataset.cornerpostCity }, (message) => {
       if (message.type === 'select') {
         publishPoint(container, message.point);
       }

@@ -49,7 +49,7 @@ export function openMap(options: MapOptions = {}): Promise<Point | null> {
   return new Promise((resolve) => {
     const dialog = document.createElement('dialog');
     let chosenPoint: Point | null = null;
-    const frame = createFrame(options, (message) => {
+    const frame = createFrame('modal', options, (message) => {
       if (message.type === 'select') {
         chosenPoint = message.point;
         dialog.close();
@@ -57,6 +57,7 @@ export function openMap(options: MapOptions = {}): Promise<Point | null> {
         dialog.close();
       }
     });
+    frame.addEventListener('load', () => frame.contentWindow?.focus());
 
     dialog.toggleAttribute('data-cornerpost-dialog');
     dialog.setAttribute('aria-label', 'Choose a pickup point');
