@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import path from 'node:path';
+import { stylesheetRoutes } from '@cornerpost/server/pages/public/stylesheet';
 import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
@@ -15,6 +16,7 @@ export async function startInboxServer(inbox: Inbox, port: number): Promise<void
     return c.json({ items: inbox.listMessages().filter((message) => !to || message.to === to) });
   });
   app.get('/logins', (c) => c.json({ items: Object.values(TEST_LOGINS) }));
+  app.route('/', stylesheetRoutes);
   app.use(serveStatic({ root: path.join(import.meta.dirname, 'page') }));
   await once(serve({ fetch: app.fetch, hostname: LOOPBACK_ADDRESS, port }), 'listening');
 }

@@ -47,6 +47,7 @@ export async function startDevApi(settings: DevSettings, inbox: Inbox): Promise<
     // Phones reject a self-signed certificate.
     transport: { mode: 'plain' },
     keys: deriveKeys(DEV_SECRET_KEY),
+    privacyContact: 'privacy@cornerpost.example',
     whatsAppWebhook: { appSecret: generateToken(), verifyToken: generateToken() },
   };
   const logger = createLogger();

@@ -20,6 +20,7 @@ import { labelRoutes } from './modules/labels/routes';
 import { lockerRoutes } from './modules/lockers/routes';
 import { merchantRoutes } from './modules/merchants/routes';
 import { noticeResendRoutes } from './modules/notice-resends/routes';
+import { overviewRoutes } from './modules/overview/routes';
 import { parcelRoutes } from './modules/parcels/routes';
 import { pointCsvRoutes } from './modules/point-csv/routes';
 import { pointAdminRoutes } from './modules/points/adminRoutes';
@@ -28,11 +29,14 @@ import { pushTokenRoutes } from './modules/push-tokens/routes';
 import { receiptRoutes } from './modules/receipts/routes';
 import { roleRoutes } from './modules/roles/routes';
 import { shipmentRoutes } from './modules/shipments/routes';
+import { supportRoutes } from './modules/support/routes';
 import { userDirectoryRoutes } from './modules/user-directory/routes';
 import { userRoutes } from './modules/users/routes';
 import { walkingRoutes } from './modules/walking/routes';
 import { webhookRoutes } from './modules/webhooks/routes';
 import { whatsAppRoutes } from './modules/whatsapp/routes';
+import { apiDocsRoutes } from './pages/apiDocs';
+import { publicPageRoutes } from './pages/public/routes';
 import { webBuildRoutes } from './pages/webBuild';
 
 const ROUTERS = [
@@ -59,9 +63,13 @@ const ROUTERS = [
   roleRoutes,
   userDirectoryRoutes,
   pointCsvRoutes,
+  overviewRoutes,
+  supportRoutes,
   auditRoutes,
   whatsAppRoutes,
   healthRoutes,
+  publicPageRoutes,
+  apiDocsRoutes,
   webBuildRoutes,
 ];
 

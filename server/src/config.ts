@@ -13,6 +13,8 @@ export interface Config {
   databaseUrl: string;
   transport: Transport;
   keys: Keys;
+  /** Where the privacy page tells people to write. */
+  privacyContact: string;
   whatsAppWebhook: { appSecret: string; verifyToken: string };
 }
 
@@ -60,6 +62,7 @@ const variablesSchema = databaseVariablesSchema
       // Nodemailer reads options from the query, and some of them weaken TLS or log message bodies.
       .refine((url) => !new URL(url).search || isLoopbackUrl(url), 'must have no query unless its host is loopback'),
     EMAIL_FROM: requiredSchema.includes('@', 'must hold an e-mail address'),
+    PRIVACY_CONTACT: z.string().optional(),
     WHATSAPP_API_URL: z
       .url({ protocol: /^https?$/, error: 'must be a URL', abort: true })
       .refine((url) => url.startsWith('https://') || isLoopbackUrl(url), 'must use https unless its host is loopback')
@@ -106,6 +109,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
         ? { mode: 'tls', cert: readFileSync(variables.TLS_CERT_FILE), key: readFileSync(variables.TLS_KEY_FILE) }
         : { mode: 'proxy' },
     keys: deriveKeys(Buffer.from(variables.SECRET_KEY, 'base64')),
+    privacyContact: variables.PRIVACY_CONTACT ?? variables.EMAIL_FROM,
     smtp: { url: variables.SMTP_URL, from: variables.EMAIL_FROM },
     whatsApp: {
       apiUrl: variables.WHATSAPP_API_URL.replace(/\/$/, ''),

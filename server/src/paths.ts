@@ -5,3 +5,4 @@ const SERVER_DIRECTORY = path.dirname(import.meta.dirname);
 
 export const MIGRATIONS_DIRECTORY = path.join(SERVER_DIRECTORY, 'migrations');
 export const WEB_BUILD_DIRECTORY = path.join(SERVER_DIRECTORY, '../web/dist');
+export const STATIC_DIRECTORY = path.join(SERVER_DIRECTORY, 'static');

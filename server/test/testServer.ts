@@ -41,6 +41,7 @@ export async function startTestServer({ transportMode = 'plain', ...overrides } 
       databaseUrl: database.url,
       transport: { mode: transportMode },
       keys: deriveKeys(Buffer.from(randomUUID())),
+      privacyContact: 'privacy@cornerpost.example',
       whatsAppWebhook: { appSecret: 'test-app-secret', verifyToken: 'test-verify-token' },
     },
     db: connectDatabase(database.url, logger),

@@ -28,6 +28,16 @@ export const userSelection = {
   merchantName: merchants.name,
 };
 
+/** The query must join the shipment's merchant and point. */
+export const parcelSelection = {
+  trackingNo: shipments.trackingNo,
+  merchantName: merchants.name,
+  point: pointSelection,
+  status: shipments.status,
+  requireId: shipments.requireId,
+  readyAt: shipments.readyAt,
+};
+
 export const noticeSelection = {
   id: notices.id,
   shipmentId: notices.shipmentId,

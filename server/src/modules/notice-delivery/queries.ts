@@ -2,7 +2,7 @@ import type { NoticeChannel, NoticeKind, Point } from '@cornerpost/contracts';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
 import { merchants, notices, points, shipments } from '../../db/schema';
-import { pointSelection } from '../../db/selections';
+import { parcelSelection } from '../../db/selections';
 import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 import type { NoticeJob } from '../../jobs/queue';
 
@@ -53,11 +53,7 @@ export async function claimAttempt(db: Executor, job: NoticeJob, now: Date): Pro
 const selectParcelStatement = prepareStatement('select_notice_parcel', (db) =>
   db
     .select({
-      trackingNo: shipments.trackingNo,
-      merchantName: merchants.name,
-      point: pointSelection,
-      requireId: shipments.requireId,
-      readyAt: shipments.readyAt,
+      ...parcelSelection,
       pickupNonce: shipments.pickupNonce,
     })
     .from(shipments)

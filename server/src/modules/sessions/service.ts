@@ -15,7 +15,7 @@ import {
 } from './queries';
 
 const SESSION_TOKEN_PREFIX = 'cps_';
-const SESSION_IDLE_TIMEOUT_DAYS = 90;
+export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 // Writing lastUsedAt on every request would turn each read into a write.
 const LAST_USED_PRECISION_MINUTES = 60;
 
