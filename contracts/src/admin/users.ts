@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { contactSchema, idSchema } from '../schemas/fields';
-import { ROLES } from '../schemas/users';
+import { ROLES, userSchema } from '../schemas/users';
+import { createPageSchema, searchQuerySchema } from './lists';
+
+export const ADMIN_SIGN_IN_MAX_AGE_HOURS = 12;
 
 export const roleAssignmentSchema = z
   .object({
@@ -18,3 +21,17 @@ export const roleAssignmentSchema = z
     message: 'Choose the merchant that this user works for',
   });
 export type RoleAssignment = z.infer<typeof roleAssignmentSchema>;
+
+const staffRoleSchema = z.enum(ROLES).exclude(['recipient']);
+
+export const userQuerySchema = searchQuerySchema.extend({
+  role: staffRoleSchema.optional(),
+  pointId: idSchema.optional(),
+  merchantId: idSchema.optional(),
+});
+export type UserQuery = z.infer<typeof userQuerySchema>;
+
+const userSummarySchema = z.object({ ...userSchema.shape, sessionCount: z.int() });
+export type UserSummary = z.infer<typeof userSummarySchema>;
+
+export const userPageSchema = createPageSchema(userSummarySchema);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, sizeSchema } from './fields';
 
-const MAX_PERIODS_PER_DAY = 6;
+export const MAX_PERIODS_PER_DAY = 6;
 
 const openingPeriodSchema = z.object({
   opensAt: z.string().regex(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'Enter a time from 00:00 to 23:59'),

@@ -40,8 +40,17 @@ export const shipmentSchema = z
   .meta({ id: 'Shipment' });
 export type Shipment = z.infer<typeof shipmentSchema>;
 
-export const newShipmentSchema = z
-  .object({
+export function requireRecipientContact<Schema extends z.ZodType<Pick<Shipment, 'recipientPhone' | 'recipientEmail'>>>(
+  schema: Schema,
+): Schema {
+  return schema.refine((contacts) => contacts.recipientPhone ?? contacts.recipientEmail, {
+    path: ['recipientEmail'],
+    message: "Enter the recipient's e-mail or phone number",
+  });
+}
+
+export const newShipmentSchema = requireRecipientContact(
+  z.object({
     recipientName: nameSchema,
     recipientPhone: optionalPhoneSchema,
     recipientEmail: optionalEmailSchema,
@@ -49,11 +58,8 @@ export const newShipmentSchema = z
     pointId: z.guid('Choose a pickup point').toLowerCase(),
     size: sizeSchema,
     requireId: z.boolean().default(false),
-  })
-  .refine((shipment) => shipment.recipientPhone ?? shipment.recipientEmail, {
-    path: ['recipientEmail'],
-    message: "Enter the recipient's e-mail or phone number",
-  });
+  }),
+);
 export type NewShipmentInput = z.input<typeof newShipmentSchema>;
 export type NewShipment = z.output<typeof newShipmentSchema>;
 

@@ -25,6 +25,7 @@ export interface WhatsAppFailureJob {
 /** The payload of each job. Payloads hold ids, never personal data. */
 export interface JobPayloads {
   erase_expired_data: unknown;
+  compact_counts: unknown;
   queue_reminders: unknown;
   requeue_stalled_notices: unknown;
   send_email_notice: NoticeJob;

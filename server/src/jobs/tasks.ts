@@ -3,6 +3,7 @@ import type { Dependencies } from '../dependencies';
 import { sendNotice } from '../modules/notice-delivery/service';
 import { requeueStalledNotices } from '../modules/notices/service';
 import { queueDueReminders } from '../modules/reminders/service';
+import { compactCounts } from '../modules/overview/service';
 import { eraseExpiredData } from '../modules/retention/jobs';
 import { deliverWebhook, retryWebhook } from '../modules/webhooks/jobs';
 import { recheckWhatsAppFailure } from '../modules/whatsapp/service';
@@ -20,11 +21,13 @@ export const WORKER_GROUPS: WorkerGroup[] = [
     concurrency: 15,
     crontab: [
       '17 * * * * erase_expired_data ?max=1',
+      '*/5 * * * * compact_counts ?max=1',
       '*/10 * * * * queue_reminders ?max=1',
       '* * * * * requeue_stalled_notices ?max=1',
     ].join('\n'),
     handlers: {
       erase_expired_data: eraseExpiredData,
+      compact_counts: compactCounts,
       queue_reminders: queueDueReminders,
       requeue_stalled_notices: requeueStalledNotices,
       send_email_notice: sendNotice,

@@ -1,3 +1,4 @@
+import { ADMIN_SIGN_IN_MAX_AGE_HOURS } from '@cornerpost/contracts/admin';
 import { addHours } from 'date-fns/addHours';
 import type { MiddlewareHandler } from 'hono';
 import type { MerchantCaller, OperatorCaller, SessionCaller } from '../callers';
@@ -5,8 +6,6 @@ import { DomainError } from '../errors';
 import type { AppContext, AppEnv } from '../http/context';
 import { authenticateApiKey, isApiKey } from '../modules/api-keys/service';
 import { authenticateSession } from '../modules/sessions/service';
-
-const ADMIN_SIGN_IN_MAX_AGE_HOURS = 12;
 
 function readBearerToken(c: AppContext): string {
   const token = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];

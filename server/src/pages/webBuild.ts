@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { serveStatic } from '@hono/node-server/serve-static';
 import type { MiddlewareHandler } from 'hono';
 import { compress } from 'hono/compress';
@@ -5,6 +6,7 @@ import { createRouter } from '../http/router';
 import { ACCESS_MIDDLEWARE } from '../middleware/access';
 import { buildContentSecurityPolicy } from '../middleware/security';
 import { WEB_BUILD_DIRECTORY } from '../paths';
+import { generateToken } from '../secrets';
 
 const APPLICATION_DIRECTIVES = {
   'script-src': "'self'",
@@ -47,11 +49,11 @@ webBuildRoutes.get(
   ),
 );
 
-webBuildRoutes.get(
-  '/back-office/*',
-  ACCESS_MIDDLEWARE.public,
-  serveBuildFile(
-    { 'Content-Security-Policy': buildContentSecurityPolicy(APPLICATION_DIRECTIVES) },
-    'back-office/index.html',
-  ),
-);
+webBuildRoutes.get('/back-office/*', ACCESS_MIDDLEWARE.public, async (c) => {
+  // Mantine adds style elements at run time. The nonce admits those and no other inline style.
+  const styleNonce = generateToken();
+  const page = await readFile(`${WEB_BUILD_DIRECTORY}/back-office/index.html`, 'utf8');
+  const directives = { ...APPLICATION_DIRECTIVES, 'style-src': `'self' 'nonce-${styleNonce}'` };
+  c.header('Content-Security-Policy', buildContentSecurityPolicy(directives));
+  return c.html(page.replace('STYLE_NONCE', styleNonce));
+});

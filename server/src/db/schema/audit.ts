@@ -1,5 +1,5 @@
-import type { AuditAction } from '@cornerpost/contracts/admin';
-import { bigint, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { AuditAction, AuditDetails } from '@cornerpost/contracts/admin';
+import { bigint, index, jsonb, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { WITH_TIMEZONE } from './columns';
 import { users } from './users';
 
@@ -12,9 +12,12 @@ export const auditEntries = pgTable(
     actorUserId: uuid().references(() => users.id),
     action: text().$type<AuditAction>().notNull(),
     targetId: uuid(),
-    /** Ids, counts, roles and field names; never personal data. */
-    details: jsonb().$type<Record<string, unknown>>().notNull().default({}),
+    details: jsonb().$type<AuditDetails>().notNull().default({}),
     at: timestamp(WITH_TIMEZONE).notNull(),
   },
-  (table) => [uniqueIndex().on(table.sequenceNo)],
+  (table) => [
+    uniqueIndex().on(table.sequenceNo),
+    index().on(table.action, table.sequenceNo),
+    index().on(table.targetId, table.sequenceNo),
+  ],
 );

@@ -1,12 +1,17 @@
 import { boolean, index, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { bytea, WITH_TIMEZONE } from './columns';
+import { buildSearchText, bytea, WITH_TIMEZONE } from './columns';
 
-export const merchants = pgTable('merchants', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  active: boolean().notNull().default(true),
-  createdAt: timestamp(WITH_TIMEZONE).notNull(),
-});
+export const merchants = pgTable(
+  'merchants',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    active: boolean().notNull().default(true),
+    createdAt: timestamp(WITH_TIMEZONE).notNull(),
+    searchText: text().notNull().generatedAlwaysAs(buildSearchText('name')),
+  },
+  (table) => [index().on(table.searchText, table.id)],
+);
 
 export const apiKeys = pgTable(
   'api_keys',

@@ -73,6 +73,11 @@ export const shipments = pgTable(
     uniqueIndex('shipments_one_code_per_point')
       .on(table.pointId, table.pickupCodeHash)
       .where(sql`status = 'ready'`),
+    index().on(table.sequenceNo),
+    index().on(table.status, table.sequenceNo),
+    index()
+      .on(table.readyAt)
+      .where(sql`status = 'ready'`),
     index().on(table.merchantId, table.sequenceNo),
     index().on(table.merchantId, table.status, table.sequenceNo),
     index()

@@ -1,7 +1,7 @@
 import { NOTIFY_CHANNELS, ROLES } from '@cornerpost/contracts';
 import { sql } from 'drizzle-orm';
 import { check, index, pgEnum, pgTable, text, timestamp, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { bytea, WITH_TIMEZONE } from './columns';
+import { buildSearchText, bytea, WITH_TIMEZONE } from './columns';
 import { merchants } from './merchants';
 import { points } from './points';
 
@@ -23,6 +23,9 @@ export const users = pgTable(
     merchantId: uuid().references(() => merchants.id),
     createdAt: timestamp(WITH_TIMEZONE).notNull(),
     deletedAt: timestamp(WITH_TIMEZONE),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(buildSearchText('email', 'phone', 'name')),
   },
   (table) => [
     uniqueIndex().on(table.phone),
@@ -30,6 +33,17 @@ export const users = pgTable(
     index('users_admins')
       .on(table.id)
       .where(sql`'admin' = any(roles)`),
+    index().on(table.searchText, table.id),
+    index('users_staff')
+      .on(table.searchText, table.id)
+      .where(sql`roles <> '{recipient}'`),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
+    index()
+      .on(table.pointId)
+      .where(sql`point_id is not null`),
+    index()
+      .on(table.merchantId)
+      .where(sql`merchant_id is not null`),
     check('users_contact_until_deleted', sql`(coalesce(phone, email) is null) = (deleted_at is not null)`),
     check('users_operator_has_point', sql`('operator' = any(roles)) = (point_id is not null)`),
     check('users_merchant_has_merchant', sql`('merchant' = any(roles)) = (merchant_id is not null)`),

@@ -1,7 +1,8 @@
 import { idParamsSchema } from '@cornerpost/contracts';
-import { createRouter, defineRoute } from '../../http/router';
+import { idNumberViewSchema } from '@cornerpost/contracts/admin';
+import { createRouter, defineRoute, describeJsonResponse } from '../../http/router';
 import { hasAdminAccess } from '../../middleware/access';
-import { viewIdPhoto } from './service';
+import { viewIdNumber, viewIdPhoto } from './service';
 
 export const idDocumentRoutes = createRouter();
 
@@ -29,4 +30,17 @@ idDocumentRoutes.openapi(
     );
     return c.body(new Uint8Array(photo), 200, { 'Content-Type': 'image/jpeg' });
   },
+);
+
+idDocumentRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/admin/id-documents/{id}/number',
+    access: 'admin',
+    operationId: 'viewIdNumber',
+    summary: 'View the document number of a hand-over or an ID verification',
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(idNumberViewSchema, 'The number. Each view is audited.') },
+  }),
+  async (c) => c.json({ idNumber: await viewIdNumber(c.var.deps, c.var.session.userId, c.req.valid('param').id) }, 200),
 );

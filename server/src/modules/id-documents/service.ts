@@ -1,5 +1,7 @@
 import { addFullDays, ID_RETENTION_DAYS } from '@cornerpost/contracts';
+import type { IdDocumentSummary } from '@cornerpost/contracts/admin';
 import type { Transaction } from '../../db/client';
+import { serializeTimedRow } from '../../db/selections';
 import type { Dependencies } from '../../dependencies';
 import { DomainError } from '../../errors';
 import { decryptBytes, encryptBytes } from '../../secrets';
@@ -8,6 +10,8 @@ import {
   deleteDocumentsRecordedBefore,
   deleteShipmentDocuments,
   insertDocument,
+  selectDocumentsRecordedAfter,
+  selectNumberRecordedAfter,
   selectPhotoRecordedAfter,
 } from './queries';
 
@@ -25,6 +29,10 @@ interface PhotoViewer {
   userId: string;
   pointId: string | null;
   isAdmin: boolean;
+}
+
+function getRetentionCutoff(now: Date): Date {
+  return addFullDays(now, -ID_RETENTION_DAYS);
 }
 
 export async function storeIdDocument(
@@ -48,7 +56,7 @@ export async function viewIdPhoto(
   handoverId: string,
 ): Promise<Buffer> {
   const at = clock.now();
-  const row = await selectPhotoRecordedAfter(db, handoverId, addFullDays(at, -ID_RETENTION_DAYS));
+  const row = await selectPhotoRecordedAfter(db, handoverId, getRetentionCutoff(at));
   if (!row?.encryptedPhoto || !(viewer.isAdmin || viewer.pointId === row.pointId)) {
     throw new DomainError('not_found', `The ID photo of handover ${handoverId} was not found`);
   }
@@ -61,10 +69,30 @@ export async function viewIdPhoto(
   return decryptBytes(config.keys.idDocument, row.encryptedPhoto, row.shipmentId);
 }
 
+/** Returns the document number to an admin, and audits the view. */
+export async function viewIdNumber(
+  { db, config, clock }: Dependencies,
+  actorUserId: string,
+  documentId: string,
+): Promise<string> {
+  const at = clock.now();
+  const row = await selectNumberRecordedAfter(db, documentId, getRetentionCutoff(at));
+  if (!row?.encryptedNumber) {
+    throw new DomainError('not_found', `The number of ID document ${documentId} was not found`);
+  }
+  await recordAuditEntry(db, { action: 'shipment.id_number_viewed', actorUserId, targetId: row.shipmentId, at });
+  return decryptBytes(config.keys.idDocument, row.encryptedNumber, row.shipmentId).toString();
+}
+
+/** Says what was recorded, without the numbers and photos. */
+export async function listIdDocuments({ db, clock }: Dependencies, shipmentId: string): Promise<IdDocumentSummary[]> {
+  return (await selectDocumentsRecordedAfter(db, shipmentId, getRetentionCutoff(clock.now()))).map(serializeTimedRow);
+}
+
 export async function eraseIdDocuments(tx: Transaction, shipmentIds: string[]): Promise<void> {
   await deleteShipmentDocuments(tx, shipmentIds);
 }
 
 export async function eraseExpiredIdDocuments({ db, clock }: Dependencies): Promise<void> {
-  await deleteDocumentsRecordedBefore(db, addFullDays(clock.now(), -ID_RETENTION_DAYS));
+  await deleteDocumentsRecordedBefore(db, getRetentionCutoff(clock.now()));
 }

@@ -1,21 +1,16 @@
-import type { Locker } from '@cornerpost/contracts';
-import type { NewLocker } from '@cornerpost/contracts/admin';
+import type { Locker, Size } from '@cornerpost/contracts';
+import type { AdminLocker, NewLocker } from '@cornerpost/contracts/admin';
 import { and, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client';
 import { lockers, shipments } from '../../db/schema';
 import { isShipmentReady } from '../../db/selections';
 import { bindParameter, prepareStatement } from '../../db/statements';
 
-export interface LockerOccupancy extends Locker {
-  /** The id of the shipment in the locker. */
-  occupiedBy: string | null;
-}
-
 const lockerSelection = { id: lockers.id, label: lockers.label, size: lockers.size };
 
 const selectLockersStatement = prepareStatement('select_lockers', (db) =>
   db
-    .select({ ...lockerSelection, occupiedBy: shipments.id })
+    .select({ ...lockerSelection, occupiedBy: shipments.id, trackingNo: shipments.trackingNo })
     .from(lockers)
     .leftJoin(
       shipments,
@@ -24,7 +19,7 @@ const selectLockersStatement = prepareStatement('select_lockers', (db) =>
     .where(eq(lockers.pointId, bindParameter('pointId'))),
 );
 
-export function selectLockers(db: Executor, pointId: string): Promise<LockerOccupancy[]> {
+export function selectLockers(db: Executor, pointId: string): Promise<AdminLocker[]> {
   return selectLockersStatement(db, { pointId });
 }
 
@@ -47,7 +42,7 @@ export async function selectLockerForUpdate(
   tx: Transaction,
   pointId: string,
   lockerId: string,
-): Promise<LockerOccupancy | undefined> {
+): Promise<Omit<AdminLocker, 'trackingNo'> | undefined> {
   const [locker] = await selectLockerForUpdateStatement(tx, { pointId, lockerId });
   // A join would read the snapshot from before the lock was granted, and miss a parcel stored meanwhile.
   const [occupant] = await selectOccupantStatement(tx, { lockerId });
@@ -61,4 +56,12 @@ export function insertLockers(tx: Transaction, pointId: string, newLockers: NewL
     .values(newLockers.map((locker) => ({ ...locker, pointId })))
     .onConflictDoNothing()
     .returning(lockerSelection);
+}
+
+export async function updateLockerSize(tx: Transaction, lockerId: string, size: Size): Promise<void> {
+  await tx.update(lockers).set({ size }).where(eq(lockers.id, lockerId));
+}
+
+export async function deleteLocker(tx: Transaction, lockerId: string): Promise<void> {
+  await tx.delete(lockers).where(eq(lockers.id, lockerId));
 }

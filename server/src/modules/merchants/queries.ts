@@ -1,7 +1,9 @@
-import type { Merchant } from '@cornerpost/contracts/admin';
-import { eq } from 'drizzle-orm';
+import type { DirectoryQuery, Merchant, MerchantSummary, MerchantUpdate } from '@cornerpost/contracts/admin';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
-import { merchants } from '../../db/schema';
+import { matchSortedRowsAfterCursor } from '../../db/pagination';
+import { apiKeys, merchants, users } from '../../db/schema';
+import { matchSearchWords } from '../../db/search';
 import { getOnlyRow } from '../../db/statements';
 
 const merchantSelection = { id: merchants.id, name: merchants.name, active: merchants.active };
@@ -13,4 +15,27 @@ export async function selectMerchant(db: Executor, merchantId: string): Promise<
 
 export async function insertMerchant(db: Executor, name: string, createdAt: Date): Promise<Merchant> {
   return getOnlyRow(await db.insert(merchants).values({ name, createdAt }).returning(merchantSelection));
+}
+
+export async function updateMerchant(db: Executor, merchantId: string, update: MerchantUpdate): Promise<void> {
+  await db.update(merchants).set(update).where(eq(merchants.id, merchantId));
+}
+
+export function selectMerchantPage(db: Executor, query: DirectoryQuery): Promise<MerchantSummary[]> {
+  return db
+    .select({
+      ...merchantSelection,
+      staffCount: db.$count(users, eq(users.merchantId, merchants.id)),
+      apiKeyCount: db.$count(apiKeys, and(eq(apiKeys.merchantId, merchants.id), isNull(apiKeys.revokedAt))),
+    })
+    .from(merchants)
+    .where(
+      and(
+        matchSearchWords(merchants.searchText, query.search),
+        query.status && eq(merchants.active, query.status === 'active'),
+        matchSortedRowsAfterCursor(merchants, merchants.searchText, query.cursor),
+      ),
+    )
+    .orderBy(merchants.searchText, merchants.id)
+    .limit(query.limit + 1);
 }

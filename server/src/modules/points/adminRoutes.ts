@@ -1,7 +1,13 @@
 import { idParamsSchema } from '@cornerpost/contracts';
-import { adminPointSchema, newPointSchema, pointUpdateSchema } from '@cornerpost/contracts/admin';
+import {
+  adminPointSchema,
+  directoryQuerySchema,
+  newPointSchema,
+  pointPageSchema,
+  pointUpdateSchema,
+} from '@cornerpost/contracts/admin';
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from '../../http/router';
-import { createPoint, editPoint } from './service';
+import { createPoint, editPoint, getPoint, searchPoints } from './service';
 
 export const pointAdminRoutes = createRouter();
 
@@ -30,4 +36,30 @@ pointAdminRoutes.openapi(
   }),
   async (c) =>
     c.json(await editPoint(c.var.deps, c.var.session.userId, c.req.valid('param').id, c.req.valid('json')), 200),
+);
+
+pointAdminRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/admin/points',
+    access: 'admin',
+    operationId: 'searchPoints',
+    summary: 'Search all points by name, address or city',
+    request: { query: directoryQuerySchema },
+    responses: { 200: describeJsonResponse(pointPageSchema, 'A page of points, by name.') },
+  }),
+  async (c) => c.json(await searchPoints(c.var.deps, c.req.valid('query')), 200),
+);
+
+pointAdminRoutes.openapi(
+  defineRoute({
+    method: 'get',
+    path: '/admin/points/{id}',
+    access: 'admin',
+    operationId: 'getPoint',
+    summary: 'Get a point',
+    request: { params: idParamsSchema },
+    responses: { 200: describeJsonResponse(adminPointSchema, 'The point.') },
+  }),
+  async (c) => c.json(await getPoint(c.var.deps.db, c.req.valid('param').id), 200),
 );

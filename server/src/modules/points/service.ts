@@ -1,10 +1,20 @@
 import type { Point } from '@cornerpost/contracts';
-import type { AdminPoint, NewPoint, PointUpdate } from '@cornerpost/contracts/admin';
+import type { AdminPoint, DirectoryQuery, NewPoint, PointSummaryPage, PointUpdate } from '@cornerpost/contracts/admin';
 import { runTransaction, type Executor } from '../../db/client';
+import { createPage } from '../../db/pagination';
 import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
-import { recordAuditEntry } from '../audit/service';
-import { insertPoint, selectActivePoints, selectListVersion, selectPoint, updatePoint } from './queries';
+import { listChangedFields, recordAuditEntry } from '../audit/service';
+import {
+  countPoints,
+  insertPoint,
+  selectActivePoints,
+  selectAllPoints,
+  selectListVersion,
+  selectPoint,
+  selectPointPage,
+  updatePoint,
+} from './queries';
 
 /** Returns a value that changes with every write to any point. */
 export function getPointListVersion({ db }: Dependencies): Promise<string> {
@@ -13,6 +23,15 @@ export function getPointListVersion({ db }: Dependencies): Promise<string> {
 
 export function listActivePoints({ db }: Dependencies): Promise<Point[]> {
   return selectActivePoints(db);
+}
+
+export function listAllPoints({ db }: Dependencies): Promise<AdminPoint[]> {
+  return selectAllPoints(db);
+}
+
+export async function searchPoints({ db }: Dependencies, query: DirectoryQuery): Promise<PointSummaryPage> {
+  const [rows, totalCount] = await Promise.all([selectPointPage(db, query), countPoints(db, query)]);
+  return { ...createPage(rows, query.limit), totalCount };
 }
 
 export async function getPoint(db: Executor, pointId: string): Promise<AdminPoint> {
@@ -35,12 +54,13 @@ export function editPoint(
   update: PointUpdate,
 ): Promise<AdminPoint> {
   return runTransaction(db, async (tx) => {
-    const fields = Object.keys(update);
+    const point = await getPoint(tx, pointId);
+    const fields = listChangedFields(point, update);
     if (fields.length > 0) {
       await updatePoint(tx, pointId, update);
       const details = { fields, active: update.active };
       await recordAuditEntry(tx, { action: 'point.updated', actorUserId, targetId: pointId, details, at: clock.now() });
     }
-    return getPoint(tx, pointId);
+    return { ...point, ...update };
   });
 }

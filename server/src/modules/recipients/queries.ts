@@ -2,7 +2,7 @@ import type { Contact } from '@cornerpost/contracts';
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { shipments, users } from '../../db/schema';
-import { bindParameter, prepareStatement } from '../../db/statements';
+import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 
 export interface RecipientContacts {
   recipientEmail: string | null;
@@ -42,6 +42,27 @@ export async function updateRecipientUser(
     .update(shipments)
     .set({ recipientUserId: toUserId })
     .where(and(matchContact(contact), isLinkedToSource));
+}
+
+export async function selectRecipient(
+  tx: Transaction,
+  shipmentId: string,
+): Promise<RecipientContacts & { recipientName: string | null }> {
+  const { recipientName, recipientEmail, recipientPhone } = shipments;
+  return getOnlyRow(
+    await tx
+      .select({ recipientName, recipientEmail, recipientPhone })
+      .from(shipments)
+      .where(eq(shipments.id, shipmentId)),
+  );
+}
+
+export async function updateRecipient(
+  tx: Transaction,
+  shipmentId: string,
+  recipient: RecipientContacts & { recipientUserId: string | null },
+): Promise<void> {
+  await tx.update(shipments).set(recipient).where(eq(shipments.id, shipmentId));
 }
 
 export async function clearRecipient(tx: Transaction, userId: string): Promise<string[]> {

@@ -1,10 +1,14 @@
 import type { Contact } from '@cornerpost/contracts';
 import type { Transaction } from '../../db/client';
+import { DomainError } from '../../errors';
+import { listChangedFields } from '../audit/service';
 import { lockContactsShared } from '../users/service';
 import {
   clearRecipient,
   clearRecipientContact,
   selectContactHoldersForShare,
+  selectRecipient,
+  updateRecipient,
   updateRecipientUser,
   type RecipientContacts,
 } from './queries';
@@ -33,6 +37,23 @@ export async function transferParcels(
   toUserId: string,
 ): Promise<void> {
   await updateRecipientUser(tx, contact, { fromUserId, toUserId });
+}
+
+/** Gives a locked shipment other contacts and links it by them. Returns the names of the fields that changed. */
+export async function replaceRecipientContacts(
+  tx: Transaction,
+  shipmentId: string,
+  contacts: RecipientContacts,
+): Promise<string[]> {
+  const recipient = await selectRecipient(tx, shipmentId);
+  if (recipient.recipientName === null) {
+    throw new DomainError('recipient_unreachable', `The recipient of shipment ${shipmentId} deleted their account`);
+  }
+  const changedFields = listChangedFields(recipient, contacts);
+  if (changedFields.length > 0) {
+    await updateRecipient(tx, shipmentId, { ...contacts, recipientUserId: await findRecipientUserId(tx, contacts) });
+  }
+  return changedFields;
 }
 
 /** Removes the user's name and contacts from every shipment. Returns the ids of the user's own shipments. */

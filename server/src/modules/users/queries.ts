@@ -2,25 +2,14 @@ import type { Contact, User } from '@cornerpost/contracts';
 import { eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client';
 import { merchants, points, users } from '../../db/schema';
+import { userSelection } from '../../db/selections';
 import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 
 export type UserRow = typeof users.$inferSelect;
 
 const selectUserStatement = prepareStatement('select_user', (db) =>
   db
-    .select({
-      id: users.id,
-      name: users.name,
-      phone: users.phone,
-      email: users.email,
-      notifyChannel: users.notifyChannel,
-      roles: users.roles,
-      activeRole: users.activeRole,
-      pointId: users.pointId,
-      pointName: points.name,
-      merchantId: users.merchantId,
-      merchantName: merchants.name,
-    })
+    .select(userSelection)
     .from(users)
     .leftJoin(points, eq(points.id, users.pointId))
     .leftJoin(merchants, eq(merchants.id, users.merchantId))

@@ -1,0 +1,98 @@
+import { setImmediate } from 'node:timers/promises';
+import {
+  createPointRowParser,
+  CsvError,
+  formatPointCsv,
+  readPointTable,
+  splitIntoBatches,
+  type ImportedPoint,
+  type PointImportQuery,
+  type PointImportResult,
+  type RowError,
+} from '@cornerpost/contracts/admin';
+import { runTransaction, type Executor } from '../../db/client';
+import { acquireLocks } from '../../db/locks';
+import type { Dependencies } from '../../dependencies';
+import { DomainError } from '../../errors';
+import { recordAuditEntry } from '../audit/service';
+import { listAllPoints } from '../points/service';
+import { insertPoints, selectPointIdentities, type PointIdentity } from './queries';
+
+interface ParsedFile {
+  points: ImportedPoint[];
+  errors: RowError[];
+}
+
+const ROWS_PER_BATCH = 250;
+
+async function parseFile(file: ArrayBuffer, query: PointImportQuery): Promise<ParsedFile> {
+  const table = readPointTable(file, query);
+  const parseRow = createPointRowParser(table.headers, query);
+  const parsedFile: ParsedFile = { points: [], errors: [] };
+  for (const rows of splitIntoBatches(table.rows, ROWS_PER_BATCH)) {
+    // Lets other requests run between batches.
+    await setImmediate();
+    for (const row of rows) {
+      const { point, error } = parseRow(row);
+      if (point) {
+        parsedFile.points.push(point);
+      } else {
+        parsedFile.errors.push({ rowNumber: row.rowNumber, message: error });
+      }
+    }
+  }
+  return parsedFile;
+}
+
+function getIdentityKey({ name, address, city }: PointIdentity): string {
+  return [name, address, city].join('\0').normalize().toLowerCase();
+}
+
+async function filterNewPoints(db: Executor, points: ImportedPoint[]): Promise<ImportedPoint[]> {
+  const knownKeys = new Set((await selectPointIdentities(db)).map(getIdentityKey));
+  return points.filter((point) => {
+    const key = getIdentityKey(point);
+    const isNew = !knownKeys.has(key);
+    knownKeys.add(key);
+    return isNew;
+  });
+}
+
+function createNewPoints(
+  { db, clock }: Dependencies,
+  actorUserId: string,
+  points: ImportedPoint[],
+): Promise<ImportedPoint[]> {
+  return runTransaction(db, async (tx) => {
+    // Without the lock, two concurrent imports would each miss the points that the other is creating.
+    await acquireLocks(tx, ['point-import']);
+    const at = clock.now();
+    const newPoints = await filterNewPoints(tx, points);
+    for (const batch of splitIntoBatches(newPoints, ROWS_PER_BATCH)) {
+      await insertPoints(tx, batch, at);
+    }
+    if (newPoints.length > 0) {
+      const details = { pointCount: newPoints.length };
+      await recordAuditEntry(tx, { action: 'point.imported', actorUserId, details, at });
+    }
+    return newPoints;
+  });
+}
+
+export async function importPoints(
+  deps: Dependencies,
+  actorUserId: string,
+  file: ArrayBuffer,
+  query: PointImportQuery,
+): Promise<PointImportResult> {
+  const { points, errors } = await parseFile(file, query).catch((error: unknown) => {
+    throw error instanceof CsvError ? new DomainError(error.code, error.message) : error;
+  });
+  const newPoints =
+    query.dryRun === 'true' ? await filterNewPoints(deps.db, points) : await createNewPoints(deps, actorUserId, points);
+  return { createdCount: newPoints.length, skippedCount: points.length - newPoints.length, errors };
+}
+
+export async function exportPoints(deps: Dependencies): Promise<string> {
+  return formatPointCsv(await listAllPoints(deps));
+}
