@@ -22,9 +22,16 @@ export default function RootLayout(): ReactElement {
         </Stack.Protected>
         <Stack.Protected guard={activeRole === 'operator'}>
           <Stack.Screen name="(operator)" />
+          <Stack.Screen name="held-parcel/[id]" />
+          <Stack.Screen name="move-parcel/[id]" />
+          <Stack.Screen name="verify-id/index" />
+          <Stack.Screen name="verify-id/[id]" />
+          <Stack.Screen name="id-photo/[id]" />
         </Stack.Protected>
         <Stack.Protected guard={activeRole === 'merchant'}>
           <Stack.Screen name="(merchant)" />
+          <Stack.Screen name="shipment/[id]" />
+          <Stack.Screen name="api-access" />
         </Stack.Protected>
         <Stack.Protected guard={activeRole !== null}>
           <Stack.Screen name="profile" />

@@ -15,6 +15,8 @@ interface RowProps {
   /** Shown at the end of the row, or below the text where the row is too narrow for both. */
   badge?: ReactNode;
   trailing?: ReactNode;
+  /** Removes the line limits of the title and subtitle. */
+  showsFullText?: boolean;
   /** Further lines below the subtitle. */
   children?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function Row({
   leading,
   badge,
   trailing,
+  showsFullText,
   children,
 }: RowProps): ReactElement {
   const isCompact = useIsCompact();
@@ -34,11 +37,11 @@ export function Row({
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <AppText variant={titleVariant} color={titleColor} numberOfLines={2}>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={showsFullText ? undefined : 2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" numberOfLines={3}>
+          <AppText variant="caption" numberOfLines={showsFullText ? undefined : 3}>
             {subtitle}
           </AppText>
         )}

@@ -1,14 +1,17 @@
+import { createFakeCamera } from './fakeCamera';
 import { createFakeLocation, FakePointsMapView } from './fakeMap';
 
 /** Fresh stand-ins for one start of the app. `startApp` adds apiUrl and connectivity. */
 export function createFakeServices() {
   return {
+    camera: createFakeCamera(),
     clipboard: { copyText: jest.fn().mockResolvedValue(true) },
     display: createFakeDisplay(),
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     linking: { openUrl: jest.fn().mockResolvedValue(true), openSystemSettings: jest.fn().mockResolvedValue(true) },
     location: createFakeLocation(),
     PointsMapView: FakePointsMapView,
+    printer: { printPdf: jest.fn().mockResolvedValue(true), removeLeftoverFiles: jest.fn() },
     pushGateway: createFakePushGateway(),
     shareSheet: { shareText: jest.fn().mockResolvedValue(true) },
   };

@@ -1,0 +1,2 @@
+export { NewShipmentForm } from './NewShipmentForm';
+export { ShipmentCreated } from './ShipmentCreated';
