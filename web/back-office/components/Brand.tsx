@@ -1,0 +1,29 @@
+import { LOGO_PATH, PALETTE } from '@cornerpost/contracts';
+import { Group, Text, ThemeIcon } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+const FAVICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill="${PALETTE.selectionStrong}" d="${LOGO_PATH}"/></svg>`;
+
+export function Favicon(): ReactNode {
+  return <link rel="icon" href={`data:image/svg+xml,${encodeURIComponent(FAVICON_SVG)}`} />;
+}
+
+export function Brand(): ReactNode {
+  return (
+    <Group gap="sm" wrap="nowrap">
+      <ThemeIcon variant="light" color={PALETTE.selection} size={42} radius={13}>
+        <svg viewBox="0 0 24 24" width={24} height={24} fill="currentColor" aria-hidden>
+          <path d={LOGO_PATH} />
+        </svg>
+      </ThemeIcon>
+      <div>
+        <Text fz="lg" fw={800} lh={1.2}>
+          Cornerpost
+        </Text>
+        <Text fz="xs" c="dimmed">
+          Back office
+        </Text>
+      </div>
+    </Group>
+  );
+}
