@@ -1,0 +1,23 @@
+import { MedusaError } from '@medusajs/framework/utils';
+import { z } from '@medusajs/framework/zod';
+
+const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+
+const optionsSchema = z.object({
+  apiUrl: baseUrlSchema,
+  apiKey: z.string().trim().startsWith('cpk_'),
+  webhookSecret: z.string().trim().startsWith('whsec_'),
+  backendUrl: baseUrlSchema,
+});
+export type PluginOptions = z.infer<typeof optionsSchema>;
+
+export function parseOptions(options: unknown): PluginOptions {
+  const result = optionsSchema.safeParse(options);
+  if (!result.success) {
+    throw new MedusaError(
+      MedusaError.Types.INVALID_ARGUMENT,
+      `Invalid Cornerpost plugin options:\n${z.prettifyError(result.error)}`,
+    );
+  }
+  return result.data;
+}
