@@ -1,6 +1,6 @@
-import { addFullDays } from '@cornerpost/contracts';
 import type { Dependencies } from '@cornerpost/server/dependencies';
 import { queueDueReminders } from '@cornerpost/server/modules/reminders/service';
+import { toBusinessTime } from './businessTime';
 import { seedNetwork, type Network } from './network';
 import { sendQueuedNoticesSilently } from './notices';
 import { createParcelActions } from './parcelActions';
@@ -11,8 +11,8 @@ interface Step {
   run: () => Promise<unknown>;
 }
 
-function listParcelSteps(deps: Dependencies, network: Network, now: Date): Step[] {
-  return listParcelPlans(now).flatMap((plan) => {
+function listParcelSteps(deps: Dependencies, network: Network): Step[] {
+  return listParcelPlans().flatMap((plan) => {
     const actions = createParcelActions(deps, network, plan);
     return Object.entries(plan.timeline).map(([action, daysAgo]) => ({
       daysAgo,
@@ -21,10 +21,10 @@ function listParcelSteps(deps: Dependencies, network: Network, now: Date): Step[
   });
 }
 
-/** Three runs a day, so that one of them falls in the daytime. */
+/** Two runs a day. The last one leaves no reminder due when the job runner starts. */
 function listReminderSteps(deps: Dependencies): Step[] {
-  return Array.from({ length: TRAFFIC_DAYS * 3 }, (_, index) => ({
-    daysAgo: index / 3,
+  return Array.from({ length: TRAFFIC_DAYS * 2 }, (_, index) => ({
+    daysAgo: index / 2,
     run: () => queueDueReminders(deps),
   }));
 }
@@ -33,16 +33,16 @@ function listReminderSteps(deps: Dependencies): Step[] {
 export async function seedDatabase(liveDeps: Dependencies): Promise<void> {
   console.log('Seeding the database…');
   const now = liveDeps.clock.now();
-  let simulatedTime = addFullDays(now, -TRAFFIC_DAYS);
+  let simulatedTime = toBusinessTime(TRAFFIC_DAYS, now);
   const deps: Dependencies = {
     ...liveDeps,
     clock: { now: () => simulatedTime },
     logger: liveDeps.logger.child({}, { level: 'error' }),
   };
 
-  const steps = [...listParcelSteps(deps, await seedNetwork(deps), now), ...listReminderSteps(deps)];
+  const steps = [...listParcelSteps(deps, await seedNetwork(deps)), ...listReminderSteps(deps)];
   for (const { daysAgo, run } of steps.filter((step) => step.daysAgo >= 0).sort((a, b) => b.daysAgo - a.daysAgo)) {
-    simulatedTime = addFullDays(now, -daysAgo);
+    simulatedTime = toBusinessTime(daysAgo, now);
     await run();
     await sendQueuedNoticesSilently(deps);
   }

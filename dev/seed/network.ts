@@ -1,14 +1,13 @@
 import { contactSchema, type Size } from '@cornerpost/contracts';
+import type { OperatorCaller } from '@cornerpost/server/callers';
 import type { Dependencies } from '@cornerpost/server/dependencies';
 import { addLockers } from '@cornerpost/server/modules/lockers/service';
 import { createMerchant } from '@cornerpost/server/modules/merchants/service';
 import { createPoint } from '@cornerpost/server/modules/points/service';
 import { assignRoles, grantAdminRole } from '@cornerpost/server/modules/roles/service';
 import { updateProfile } from '@cornerpost/server/modules/users/service';
-import type { OperatorCaller } from '@cornerpost/server/callers';
 import { TEST_LOGINS, type TestLogin } from './logins';
 import { buildPersonName } from './people';
-import { pickCyclically } from './pickCyclically';
 import { SHOPS } from './shops';
 
 const MERCHANT_NAMES = ['Librería Norte', 'Zapatos Alba', 'Té y Menta'];

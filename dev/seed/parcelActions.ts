@@ -1,6 +1,6 @@
 import { listFittingLockers, MAX_CODE_ATTEMPTS, newShipmentSchema, type Shipment } from '@cornerpost/contracts';
-import type { Dependencies } from '@cornerpost/server/dependencies';
 import { getOnlyRow } from '@cornerpost/server/db/statements';
+import type { Dependencies } from '@cornerpost/server/dependencies';
 import { requireFound } from '@cornerpost/server/errors';
 import { handOverParcel, lookUpPickupCode } from '@cornerpost/server/modules/handovers/service';
 import { releaseForReturn } from '@cornerpost/server/modules/inventory/service';
@@ -13,7 +13,7 @@ import type { Network } from './network';
 import type { ParcelAction, ParcelPlan } from './parcelPlans';
 import { pickCyclically } from './pickCyclically';
 
-// The README's walkthrough stores a parcel in this locker.
+// The walkthrough in docs/development.md stores a parcel in this locker.
 const FREE_LOCKER_LABEL = 'A3';
 
 async function readPickupCode({ db, config }: Dependencies, shipmentId: string): Promise<string> {

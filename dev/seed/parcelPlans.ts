@@ -1,4 +1,4 @@
-import { getLocalTime, type Size } from '@cornerpost/contracts';
+import type { Size } from '@cornerpost/contracts';
 import { TEST_LOGINS } from './logins';
 import { buildPerson, UNREACHABLE_PERSON, type Person } from './people';
 import { pickCyclically } from './pickCyclically';
@@ -25,31 +25,29 @@ type PartialPlan = Partial<ParcelPlan> & Pick<ParcelPlan, 'timeline'>;
 
 const { recipient, phoneRecipient, allRoles } = TEST_LOGINS;
 
-/** The parcels that the test logins see, at the first point unless stated. `today` is the elapsed part of this day. */
-function listFeaturedPlans(today: number): PartialPlan[] {
-  return [
-    { recipient, merchantIndex: 0, requireId: true, timeline: { create: 2.2, dispatch: 1.3, receive: today * 0.2 } },
-    { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 4, dispatch: 3.1, receive: 2 } },
-    { recipient, merchantIndex: 1, size: 'M', timeline: { create: 1.9, dispatch: 0.9 } },
-    { recipient, merchantIndex: 0, size: 'M', timeline: { create: today * 0.1 } },
-    { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 8, dispatch: 7, receive: 6, handOver: 4 } },
-    { recipient, merchantIndex: 0, timeline: { create: 24, dispatch: 23, receive: 22, handOver: 21 } },
-    { recipient, merchantIndex: 0, timeline: { create: 10, cancel: 9.9 } },
-    { recipient, merchantIndex: 1, timeline: { create: 33, dispatch: 32, receive: 31, return: 16 } },
-    { recipient: phoneRecipient, timeline: { create: 3, dispatch: 2, receive: 1 } },
-    { recipient: allRoles, timeline: { create: 3.1, dispatch: 2.1, receive: 1.1 } },
-    { recipient: UNREACHABLE_PERSON, timeline: { create: 4.1, dispatch: 3, receive: 2.1 } },
-    // Due for return, nearly due, and locked by wrong codes.
-    { timeline: { create: 17, dispatch: 16, receive: 15.1 } },
-    { timeline: { create: 14, dispatch: 13, receive: 12.1 } },
-    { timeline: { create: 7, dispatch: 6, receive: 5.1, lock: 1 } },
-    // Today's history.
-    { requireId: true, timeline: { create: 5, dispatch: 4, receive: 3, handOver: today * 0.05 } },
-    { timeline: { create: 4, dispatch: 3, receive: 1.9, handOver: today * 0.15 } },
-    { timeline: { create: 18, dispatch: 17, receive: 16, return: today * 0.25 } },
-    { timeline: { create: 2, dispatch: 1, receive: today * 0.21 } },
-  ];
-}
+/** The parcels that the test logins see, at the first point unless stated. */
+const FEATURED_PLANS: PartialPlan[] = [
+  { recipient, merchantIndex: 0, requireId: true, timeline: { create: 2.2, dispatch: 1.3, receive: 0.6 } },
+  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 4, dispatch: 3.1, receive: 2 } },
+  { recipient, merchantIndex: 1, size: 'M', timeline: { create: 1.9, dispatch: 0.9 } },
+  { recipient, merchantIndex: 0, size: 'M', timeline: { create: 0.3 } },
+  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 8, dispatch: 7, receive: 6, handOver: 4 } },
+  { recipient, merchantIndex: 0, timeline: { create: 24, dispatch: 23, receive: 22, handOver: 21 } },
+  { recipient, merchantIndex: 0, timeline: { create: 10, cancel: 9.9 } },
+  { recipient, merchantIndex: 1, timeline: { create: 33, dispatch: 32, receive: 31, return: 16 } },
+  { recipient: phoneRecipient, timeline: { create: 3, dispatch: 2, receive: 1 } },
+  { recipient: allRoles, timeline: { create: 3.1, dispatch: 2.1, receive: 1.1 } },
+  { recipient: UNREACHABLE_PERSON, timeline: { create: 4.1, dispatch: 3, receive: 2.1 } },
+  // Due for return, nearly due, and locked by wrong codes.
+  { timeline: { create: 17, dispatch: 16, receive: 15.1 } },
+  { timeline: { create: 14, dispatch: 13, receive: 12.1 } },
+  { timeline: { create: 7, dispatch: 6, receive: 5.1, lock: 1 } },
+  // Today's history.
+  { requireId: true, timeline: { create: 5, dispatch: 4, receive: 3, handOver: 0.1 } },
+  { timeline: { create: 4, dispatch: 3, receive: 1.9, handOver: 0.4 } },
+  { timeline: { create: 18, dispatch: 17, receive: 16, return: 0.8 } },
+  { timeline: { create: 2, dispatch: 1, receive: 0.62 } },
+];
 
 function buildTrafficTimeline(create: number, index: number): Timeline {
   if (index % 29 === 0) {
@@ -66,7 +64,7 @@ function buildTrafficTimeline(create: number, index: number): Timeline {
 function listTrafficPlans(): PartialPlan[] {
   const creationTimes = Array.from({ length: TRAFFIC_DAYS }, (_, day) => {
     const parcelCount = pickCyclically([8, 10, 7, 9, 6, 3, 2], day) + Math.floor(day / 7);
-    return Array.from({ length: parcelCount }, (_, index) => TRAFFIC_DAYS - day - 1 + (index + 1) / 100);
+    return Array.from({ length: parcelCount }, (_, index) => TRAFFIC_DAYS - day - 1 + (index + 0.5) / parcelCount);
   }).flat();
   return creationTimes.map((create, index) => ({
     timeline: buildTrafficTimeline(create, index),
@@ -75,9 +73,8 @@ function listTrafficPlans(): PartialPlan[] {
   }));
 }
 
-export function listParcelPlans(now: Date): ParcelPlan[] {
-  const [hour = 0, minute = 0] = getLocalTime(now, 'Europe/Madrid').time.split(':').map(Number);
-  return [...listTrafficPlans(), ...listFeaturedPlans((hour + minute / 60) / 24)].map((plan, index) => ({
+export function listParcelPlans(): ParcelPlan[] {
+  return [...listTrafficPlans(), ...FEATURED_PLANS].map((plan, index) => ({
     recipient: buildPerson(index),
     pointIndex: 0,
     merchantIndex: pickCyclically([0, 1, 0, 2, 1, 0, 2], index),

@@ -179,6 +179,7 @@ footer a {
   color: var(--text);
   font: inherit;
   font-size: 1rem;
+  outline-offset: -1px;
 }
 .field input[aria-invalid='true'] {
   border-color: var(--dangerText);

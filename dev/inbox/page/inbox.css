@@ -74,5 +74,5 @@ pre {
   gap: 2px;
   padding: 14px 16px;
   border-radius: 20px;
-  background: var(--raised);
+  background: var(--recessed);
 }

@@ -46,7 +46,13 @@ export type JobHandler<Name extends JobName> = (
 /**
  * Builds the SQL call that queues a job. Select it in the transaction of the change that the job follows,
  * so that both commit or neither does. Without `runAt` the job is due at once.
+ * Of the due jobs, a lower `priority` runs first.
  */
-export function buildAddJobCall(name: JobName, payload: SQLWrapper, runAt: SQLWrapper = sql`null`): SQL {
-  return sql`(graphile_worker.add_job(${name}, ${payload}, run_at => ${runAt})).id`;
+export function buildAddJobCall(
+  name: JobName,
+  payload: SQLWrapper,
+  runAt: SQLWrapper = sql`null`,
+  priority: SQLWrapper = sql`0`,
+): SQL {
+  return sql`(graphile_worker.add_job(${name}, ${payload}, run_at => ${runAt}, priority => ${priority})).id`;
 }

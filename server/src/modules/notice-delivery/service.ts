@@ -1,3 +1,4 @@
+import { getPickupDeadline } from '@cornerpost/contracts';
 import { runTransaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import type { NoticeJob } from '../../jobs/queue';
@@ -8,7 +9,6 @@ import { getRecipient, recordSendFailure } from '../notices/service';
 import { derivePickupToken } from '../pickup-codes/service';
 import { listPushDevices } from '../push-tokens/service';
 import { claimAttempt, deleteNotice, markNoticeSent, selectNoticeParcel, type ClaimedNotice } from './queries';
-import { getPickupDeadline } from '@cornerpost/contracts';
 
 /** Returns null if the notice announces a parcel that is no longer ready. */
 async function loadContent(

@@ -26,9 +26,11 @@ const isNoticeQueued = sql`${notices.status} = 'queued'`;
 /** For a `returning` clause: queues the job for the next attempt of each written notice. */
 function buildSendJobCall(runAt?: SQLWrapper): SQL {
   const payload = sql`json_build_object('noticeId', ${notices.id}, 'attempt', ${notices.attempts} + 1)`;
+  // A morning's reminders are queued together, and must not delay the notices of parcels that arrive meanwhile.
+  const priority = sql`case when ${notices.kind} = 'reminder' then 1 else 0 end`;
   return sql`case when ${notices.channel} = 'email'
-    then ${buildAddJobCall('send_email_notice', payload, runAt)}
-    else ${buildAddJobCall('send_phone_notice', payload, runAt)} end`;
+    then ${buildAddJobCall('send_email_notice', payload, runAt, priority)}
+    else ${buildAddJobCall('send_phone_notice', payload, runAt, priority)} end`;
 }
 
 /** A linked user is reached only at the contacts that they have verified. */

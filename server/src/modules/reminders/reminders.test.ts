@@ -77,3 +77,14 @@ test('does not remind of a collected parcel', async () => {
 
   expect(await countReminders(shipment)).toBe(0);
 });
+
+test('sends a new ready notice before the reminders queued earlier', async () => {
+  const { recipientEmail } = (await server.createStoredParcel()).shipment;
+  server.clock.advance({ days: 3 });
+  await queueDueReminders(server.deps);
+
+  await server.createStoredParcel({ recipientEmail });
+  await server.runDueJobs();
+
+  expect(server.getEmailsTo(recipientEmail).at(-1).subject).toContain('is still waiting');
+});

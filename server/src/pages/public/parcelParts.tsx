@@ -47,6 +47,15 @@ export function ParcelHeader({ heading, tracking }: { heading: string; tracking:
   );
 }
 
+export function PointAddress({ point }: { point: Point }): JSX.Element {
+  return (
+    <div>
+      <h2>{point.name}</h2>
+      <p>{formatAddress(point)}</p>
+    </div>
+  );
+}
+
 export function PointCard({ point, visit }: { point: Point; visit: Visit }): JSX.Element {
   const localTime = getLocalTime(visit.now, point.timezone);
   const { isOpen, description } = getOpenState(point.hours, localTime);
@@ -57,8 +66,7 @@ export function PointCard({ point, visit }: { point: Point; visit: Visit }): JSX
         <span class={`badge ${isOpen ? 'tone-success' : 'tone-danger'}`}>{isOpen ? 'Open now' : 'Closed'}</span>
       </div>
       <div>
-        <h2>{point.name}</h2>
-        <p>{formatAddress(point)}</p>
+        <PointAddress point={point} />
         <p class="muted">{description}</p>
       </div>
       <dl class="hours">

@@ -50,7 +50,7 @@ export function PickupPage({ tracking, pickup, visit }: PickupPageProps): JSX.El
           {pickup.requireId && <span class="badge tone-warning">ID required</span>}
           <span>Collect by {deadlineDay}</span>
         </p>
-        <p class="muted">Show this at the counter. A screenshot works too.</p>
+        <p class="muted">Show this, or a screenshot, at the counter.</p>
       </section>
       <PointCard point={tracking.point} visit={visit} />
       <Timeline tracking={tracking} />

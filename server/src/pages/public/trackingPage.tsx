@@ -1,9 +1,9 @@
-import type { ShipmentStatus } from '@cornerpost/contracts';
+import { isFinalStatus, type ShipmentStatus } from '@cornerpost/contracts';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import { NOTICE_HEADINGS } from '../../messaging/text';
 import type { Tracking } from '../../modules/tracking/service';
 import { Page } from './layout';
-import { ParcelHeader, PointCard, Timeline, type Visit } from './parcelParts';
+import { ParcelHeader, PointAddress, PointCard, Timeline, type Visit } from './parcelParts';
 
 export const STATUS_HEADINGS: Record<ShipmentStatus, string> = {
   created: 'Your parcel is being prepared',
@@ -24,7 +24,14 @@ export function TrackingPage({ tracking, visit }: { tracking: Tracking; visit: V
         </p>
       )}
       <Timeline tracking={tracking} />
-      <PointCard point={tracking.point} visit={visit} />
+      {isFinalStatus(tracking.status) ? (
+        <section class="card">
+          <span class="label">Pickup point</span>
+          <PointAddress point={tracking.point} />
+        </section>
+      ) : (
+        <PointCard point={tracking.point} visit={visit} />
+      )}
     </Page>
   );
 }
