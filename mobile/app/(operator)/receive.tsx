@@ -1,6 +1,19 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/core';
+import { LockerStep, ScanStep } from '@/components/receive';
+import { useInventory } from '@/hooks/useInventory';
+import { useLabelLookup } from '@/hooks/useReceive';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
+import { formatFreeLockers, joinDetails } from '@/lib/heldParcels';
 
 export default function ReceiveRoute(): ReactElement {
-  return <Screen title="Receive" />;
+  const { data: inventory, refetch } = useInventory();
+  useRefetchOnFocus(refetch);
+  const lookup = useLabelLookup();
+  const subtitle = inventory && joinDetails(inventory.point.name, formatFreeLockers(inventory));
+
+  return lookup.result ? (
+    <LockerStep subtitle={subtitle} match={lookup.result} onClose={lookup.reset} />
+  ) : (
+    <ScanStep subtitle={subtitle} timezone={inventory?.point.timezone} lookup={lookup} />
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -12,10 +12,12 @@ export interface FieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   icon?: IconName;
   hint?: string;
   error?: string;
+  /** Shown inside the box, after the text. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, icon, hint, error, onBlur, ...inputProps }: FieldProps): ReactElement {
+export function Field({ label, icon, hint, error, trailing, onBlur, ...inputProps }: FieldProps): ReactElement {
   const { containerRef, isFocused, handleFocus, handleBlur } = useFieldFocus();
   return (
     <View ref={containerRef} style={styles.field}>
@@ -35,6 +37,7 @@ export function Field({ label, icon, hint, error, onBlur, ...inputProps }: Field
           style={inputStyles.input}
           {...inputProps}
         />
+        {trailing}
       </View>
       {error !== undefined && <FieldError message={error} />}
       {error === undefined && hint !== undefined && (

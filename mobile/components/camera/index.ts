@@ -1,0 +1,3 @@
+export { BarcodeScanner, type BarcodeKind } from './BarcodeScanner';
+export { deviceCamera } from './deviceCamera';
+export { Viewfinder } from './Viewfinder';

@@ -1,0 +1,3 @@
+export { HandoverFlow } from './HandoverFlow';
+export { IdVerificationForm } from './IdVerificationForm';
+export { openHandover } from './openHandover';

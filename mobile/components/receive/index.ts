@@ -1,0 +1,2 @@
+export { LockerStep } from './LockerStep';
+export { ScanStep } from './ScanStep';
