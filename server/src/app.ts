@@ -5,7 +5,7 @@ import type { AppEnv } from './http/context';
 import { sendErrorResponse } from './http/errorResponse';
 import { serveOpenApiDocument } from './http/openApi';
 import { createRouter } from './http/router';
-import { createRequestContext } from './middleware/requestContext';
+import { createRequestContext, type RequestObserver } from './middleware/requestContext';
 import { requireForwardedHttps, setSecurityHeaders } from './middleware/security';
 import { accountRoutes } from './modules/accounts/routes';
 import { apiKeyRoutes } from './modules/api-keys/routes';
@@ -73,9 +73,9 @@ const ROUTERS = [
   webBuildRoutes,
 ];
 
-export function createApp(deps: Dependencies): OpenAPIHono<AppEnv> {
+export function createApp(deps: Dependencies, observeRequest?: RequestObserver): OpenAPIHono<AppEnv> {
   const app = createRouter();
-  app.use(createRequestContext(deps), setSecurityHeaders);
+  app.use(createRequestContext(deps, observeRequest), setSecurityHeaders);
   if (deps.config.transport.mode === 'proxy') {
     app.use(requireForwardedHttps);
   }

@@ -1,4 +1,4 @@
-import bwipjs from 'bwip-js';
+import bwipjs from 'bwip-js/node';
 import QRCode from 'qrcode';
 
 // Lengths are in printer dots. A module is a whole number of dots, or thermal printers would round bars unevenly.

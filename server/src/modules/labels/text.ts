@@ -1,11 +1,12 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 
 const MISSING_GLYPH = '□';
 
 function loadInter(style: string): Font {
   const filePath = createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
-  const font = openSync(filePath) as Font;
+  const font = parseFont(readFileSync(filePath)) as Font;
   // Inter's contextual alternates would print the order reference "2x3" as "2×3". They are turned off on the font,
   // because PDFKit's `features` option also turns off its layout cache.
   const layout = font.layout.bind(font);

@@ -4,8 +4,6 @@ import {
   MAX_WEBHOOK_ENDPOINTS,
   newWebhookEndpointSchema,
   webhookEndpointListSchema,
-  webhookHeadersSchema,
-  webhookPayloadSchema,
 } from '@cornerpost/contracts';
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from '../../http/router';
 import { createWebhookEndpoint, listWebhookEndpoints, removeWebhookEndpoint } from './service';
@@ -53,16 +51,3 @@ webhookRoutes.openapi(
     return c.body(null, 204);
   },
 );
-
-webhookRoutes.openAPIRegistry.registerWebhook({
-  method: 'post',
-  path: 'shipmentStatusChanged',
-  operationId: 'receiveShipmentStatus',
-  summary: 'A shipment was created or changed its status',
-  description:
-    'Sent to each of your endpoints and signed as the Standard Webhooks specification describes. ' +
-    'Deliveries can repeat and arrive out of order.',
-  security: [],
-  request: { headers: webhookHeadersSchema, body: describeJsonBody(webhookPayloadSchema) },
-  responses: { '2XX': { description: 'Acknowledges the event. Any other response, or none, is retried for a day.' } },
-});
