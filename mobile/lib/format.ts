@@ -35,7 +35,3 @@ export function formatLastUpdated(updatedAt: number, now: Date): string {
 export function formatContact({ kind, value }: Contact): string {
   return kind === 'phone' ? formatPhone(value) : value;
 }
-
-export function formatAddress({ address, city }: { address: string; city: string }): string {
-  return `${address}, ${city}`;
-}

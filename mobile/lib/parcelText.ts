@@ -1,5 +1,4 @@
-import { formatCode, formatLocalDay, type Parcel } from '@cornerpost/contracts';
-import { formatAddress } from './format';
+import { formatAddress, formatCode, formatLocalDay, type Parcel } from '@cornerpost/contracts';
 
 /** `parcel` must be ready. It stays collectable after its deadline, until the point returns it. */
 export function formatDeadline({ pickupDeadline, point }: Parcel, now: Date): string {

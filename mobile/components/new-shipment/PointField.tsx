@@ -1,4 +1,4 @@
-import type { Point } from '@cornerpost/contracts';
+import { formatAddress, type Point } from '@cornerpost/contracts';
 import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { PointPicker } from '@/components/points';
 import { COLORS } from '@/constants/design';
 import type { ShipmentForm } from '@/hooks/useShipmentForm';
 import { useRecentPointIds } from '@/hooks/useShipmentList';
-import { formatAddress } from '@/lib/format';
 
 export function PointField({ control }: Pick<ShipmentForm, 'control'>): ReactElement {
   const {

@@ -1,10 +1,9 @@
-import type { Parcel } from '@cornerpost/contracts';
+import { formatAddress, type Parcel } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { AppText, Button, ButtonRow, Card, Divider, IconTile, Row } from '@/components/core';
 import { OpenStateText, WeeklyHours } from '@/components/hours';
 import { COLORS } from '@/constants/design';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
-import { formatAddress } from '@/lib/format';
 import { formatPickupInstructions } from '@/lib/parcelText';
 import { useCachedCode } from '@/store/pickupCodes';
 

@@ -1,10 +1,9 @@
-import { formatDistance, getDistanceMeters, type Coordinates, type Point } from '@cornerpost/contracts';
+import { formatAddress, formatDistance, getDistanceMeters, type Coordinates, type Point } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { AppText, CompactRow, IconTile } from '@/components/core';
 import { OpenStateText } from '@/components/hours';
 import { COLORS } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { formatAddress } from '@/lib/format';
 
 interface PointRowProps {
   point: Point;

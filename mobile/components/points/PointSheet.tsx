@@ -1,4 +1,4 @@
-import type { Coordinates, Point } from '@cornerpost/contracts';
+import { formatAddress, type Coordinates, type Point } from '@cornerpost/contracts';
 import { BottomSheetFooter, BottomSheetScrollView, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,6 @@ import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { OpenStateText, WeeklyHours } from '@/components/hours';
 import { COLORS, SPACING } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { formatAddress } from '@/lib/format';
 
 // The sheet takes its footer as a component type, and would remount an inline one on every render.
 const FooterContext = createContext<ReactNode>(null);

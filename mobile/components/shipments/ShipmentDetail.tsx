@@ -1,4 +1,4 @@
-import { canTransition, formatPhone, type Shipment } from '@cornerpost/contracts';
+import { formatAddress, canTransition, formatPhone, type Shipment } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { CancelShipmentAction } from './CancelShipmentAction';
 import { RecipientInitials } from './RecipientInitials';
@@ -19,7 +19,6 @@ import {
 import { COLORS } from '@/constants/design';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useLabelPrinting } from '@/hooks/useLabelPrinting';
-import { formatAddress } from '@/lib/format';
 import { canPrintLabel } from '@/lib/shipmentLabels';
 import { formatPackage, formatRecipientName, formatTrackingMessage } from '@/lib/shipmentText';
 
