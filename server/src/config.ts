@@ -1,13 +1,17 @@
 import { existsSync, readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
 import { deriveKeys, KEY_BYTES, type Keys } from './secrets';
 
 /** `loadConfig` never returns the plain mode: only development and test entries pass it. */
 type Transport = { mode: 'tls'; cert: Buffer; key: Buffer } | { mode: 'proxy' } | { mode: 'plain' };
 
-export interface Config {
+export interface ListenAddress {
   host: string;
   port: number;
+}
+
+export interface Config extends ListenAddress {
   /** The origin used in links, without a trailing slash. */
   publicUrl: string;
   databaseUrl: string;
@@ -32,6 +36,8 @@ export interface WhatsAppConfig {
 interface ProductionConfig extends Config {
   smtp: SmtpConfig;
   whatsApp: WhatsAppConfig;
+  /** Null disables metrics. */
+  metrics: ListenAddress | null;
 }
 
 /** An invalid variable or argument. Its message is safe to print. */
@@ -42,6 +48,8 @@ export function isLoopbackUrl(url: string): boolean {
 }
 
 const requiredSchema = z.string('is required');
+const PORT_MESSAGE = 'must be an integer from 0 to 65535';
+const portSchema = z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65_535, PORT_MESSAGE);
 const fileSchema = z.string().refine(existsSync, 'must name an existing file').optional();
 
 const databaseVariablesSchema = z.object({
@@ -51,8 +59,13 @@ const databaseVariablesSchema = z.object({
 const variablesSchema = databaseVariablesSchema
   .extend({
     HOST: z.string().default('0.0.0.0'),
-    PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: requiredSchema.regex(/^https:\/\/[^/?#@\s]+\/?$/, 'must be an https:// origin without a path'),
+    PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.optional(),
+    PUBLIC_URL: requiredSchema.refine(
+      (url) => /^https:\/\/[^/?#@\s]+\/?$/.test(url) && URL.canParse(url),
+      'must be an https:// origin without a path',
+    ),
     SECRET_KEY: requiredSchema.regex(/^[A-Za-z0-9+/]{43}=$/, `must be ${KEY_BYTES} random bytes in base64`),
     TLS_CERT_FILE: fileSchema,
     TLS_KEY_FILE: fileSchema,
@@ -93,6 +106,18 @@ function parseVariables<T>(schema: z.ZodType<T>, environment: NodeJS.ProcessEnv)
   return result.data;
 }
 
+function loadTlsTransport(certFile: string, keyFile: string): Transport {
+  try {
+    const keyPair = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
+    createSecureContext(keyPair);
+    return { mode: 'tls', ...keyPair };
+  } catch (error) {
+    throw new ConfigError(
+      `TLS_CERT_FILE and TLS_KEY_FILE must hold a PEM certificate and its key: ${(error as Error).message}`,
+    );
+  }
+}
+
 export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   return parseVariables(databaseVariablesSchema, environment).DATABASE_URL;
 }
@@ -102,11 +127,13 @@ export function loadConfig(environment: NodeJS.ProcessEnv): ProductionConfig {
   return {
     host: variables.HOST,
     port: variables.PORT,
+    metrics:
+      variables.METRICS_PORT === undefined ? null : { host: variables.METRICS_HOST, port: variables.METRICS_PORT },
     publicUrl: new URL(variables.PUBLIC_URL).origin,
     databaseUrl: variables.DATABASE_URL,
     transport:
       variables.TLS_CERT_FILE && variables.TLS_KEY_FILE
-        ? { mode: 'tls', cert: readFileSync(variables.TLS_CERT_FILE), key: readFileSync(variables.TLS_KEY_FILE) }
+        ? loadTlsTransport(variables.TLS_CERT_FILE, variables.TLS_KEY_FILE)
         : { mode: 'proxy' },
     keys: deriveKeys(Buffer.from(variables.SECRET_KEY, 'base64')),
     privacyContact: variables.PRIVACY_CONTACT ?? variables.EMAIL_FROM,

@@ -8,7 +8,7 @@ interface SerializedError {
 }
 
 /** Omits the message: database and SMTP errors quote bound parameters and addresses in it. */
-function serializeError(error: unknown): SerializedError {
+export function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }

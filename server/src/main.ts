@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createApp } from './app';
 import { runCommand } from './command';
 import { loadConfig } from './config';
@@ -10,7 +9,16 @@ import { createLogger } from './logger';
 import { createSmtpSender } from './messaging/smtp';
 import { createWebhookSender } from './messaging/webhookSender';
 import { createWhatsAppMessenger } from './messaging/whatsApp';
+import { startMetricsServer } from './metrics';
 import { startServer } from './server';
+
+// Below the 30 seconds after which orchestrators commonly send SIGKILL.
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+/** The listeners stay installed: a signal to npm's process group arrives twice, once forwarded by npm. */
+function waitForTerminationSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
 
 await runCommand(async () => {
   const config = loadConfig(process.env);
@@ -27,18 +35,24 @@ await runCommand(async () => {
     webhookSender: createWebhookSender(),
     pushSender: null,
   };
+  const terminationSignal = waitForTerminationSignal();
+  // Listen first, so that a port in use ends the process before it has taken a job.
+  const metricsServer = config.metrics && (await startMetricsServer(deps, config.metrics));
+  const server = await startServer(config, createApp(deps, metricsServer?.observeRequest));
   const jobRunner = await startJobRunner(deps);
-  const server = await startServer(config, createApp(deps));
-  logger.info({ port: server.port, transport: config.transport.mode }, 'server started');
+  logger.info(
+    { port: server.port, metricsPort: metricsServer?.port, transport: config.transport.mode },
+    'server started',
+  );
 
-  const exitCode = await Promise.race([
-    once(process, 'SIGTERM').then(() => 0),
-    once(process, 'SIGINT').then(() => 0),
-    // A replica without its job runner would accept parcels and never send their notices.
-    jobRunner.stopped.then(() => 1),
-  ]);
+  // A replica without its job runner would accept parcels and never send their notices.
+  const exitCode = await Promise.race([terminationSignal.then(() => 0), jobRunner.stopped.then(() => 1)]);
   logger.info({ exitCode }, 'server stopping');
-  await Promise.all([server.stop(), jobRunner.stop()]);
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+  await Promise.all([server.stop(), metricsServer?.stop(), jobRunner.stop()]);
   await deps.db.$client.end();
   process.exit(exitCode);
 });

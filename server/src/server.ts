@@ -3,7 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import type { Config } from './config';
+import type { Config, ListenAddress } from './config';
 
 interface FetchApp {
   fetch: Parameters<typeof getRequestListener>[0];
@@ -17,17 +17,21 @@ export interface RunningServer {
 
 // Longer than the 60-second idle timeout of common proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const IDLE_CONNECTION_POLL_MS = 50;
 
-export async function startServer({ host, port, transport }: Config, app: FetchApp): Promise<RunningServer> {
+export async function startServer(
+  { host, port, transport }: ListenAddress & Pick<Config, 'transport'>,
+  app: FetchApp,
+): Promise<RunningServer> {
   const server =
     transport.mode === 'tls' ? https.createServer({ cert: transport.cert, key: transport.key }) : http.createServer();
-  const handleRequest = getRequestListener(app.fetch);
+  // The adapter's cleanup resets a connection that is still uploading, and its client then never sees the refusal.
+  const handleRequest = getRequestListener(app.fetch, { autoCleanupIncoming: false });
+  const openResponses = new Set<http.ServerResponse>();
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   server.on('request', (request: http.IncomingMessage, response: http.ServerResponse) => {
-    if (!server.listening) {
-      response.setHeader('Connection', 'close');
-    }
+    openResponses.add(response);
+    response.on('close', () => openResponses.delete(response));
+    response.shouldKeepAlive &&= server.listening;
     void handleRequest(request, response);
   });
   await once(server.listen(port, host), 'listening');
@@ -35,10 +39,16 @@ export async function startServer({ host, port, transport }: Config, app: FetchA
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      // close() ends only the connections that are idle at that moment.
-      const timer = setInterval(() => server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-      await once(server.close(), 'close');
-      clearInterval(timer);
+      server.close();
+      for (const response of openResponses) {
+        response.shouldKeepAlive = false;
+      }
+      // The iteration also visits the responses that open meanwhile.
+      for (const response of openResponses) {
+        await once(response, 'close');
+      }
+      // close() alone would wait for connections that never send a request, such as a browser's spare ones.
+      server.closeAllConnections();
     },
   };
 }

@@ -16,6 +16,7 @@ import { startSmtpServer } from './smtpServer';
 // This module imports nothing from src/: it drives the output of `npm run build` as a deployment does.
 
 const REPOSITORY_ROOT = path.resolve(import.meta.dirname, '../..');
+const NODE_COMMAND = [process.execPath, 'server/dist/main.js'];
 export const ADMIN_EMAIL = 'admin@cornerpost.example';
 
 export function runNpmScript(script, args, env) {
@@ -42,19 +43,15 @@ async function createCertificateVariables(directory) {
 }
 
 /** Starts one server process and resolves once it listens. `stop` resolves to its exit code. */
-export async function startReplica(env) {
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
-    cwd: REPOSITORY_ROOT,
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+export async function startReplica(env, [command, ...args] = NODE_COMMAND) {
+  const child = spawn(command, args, { cwd: REPOSITORY_ROOT, env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exited = once(child, 'exit');
   const logLines = [];
-  const port = await new Promise((resolve, reject) => {
+  const { port, metricsPort } = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       logLines.push(line);
       if (line.includes('"server started"')) {
-        resolve(JSON.parse(line).port);
+        resolve(JSON.parse(line));
       }
     });
     exited.then(([exitCode]) => reject(new Error(`The server exited with code ${exitCode} before it listened`)));
@@ -62,6 +59,7 @@ export async function startReplica(env) {
 
   return {
     url: `${env.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}`,
+    metricsUrl: metricsPort && `http://127.0.0.1:${metricsPort}/metrics`,
     pid: child.pid,
     logLines,
     async stop(signal = 'SIGTERM') {
@@ -71,8 +69,8 @@ export async function startReplica(env) {
   };
 }
 
-/** Starts the production build on an empty database, after `npm run admin:create`. `transportMode` is tls or proxy. */
-export async function startProductionServer({ transportMode = 'tls', env: envOverrides = {} } = {}) {
+/** Creates what replicas need: an empty database, an SMTP server and their variables. `transportMode` is tls or proxy. */
+export async function createDeployment({ transportMode = 'tls', env: envOverrides = {} } = {}) {
   const directory = await mkdtemp(path.join(os.tmpdir(), 'cornerpost-'));
   const { variables: tlsVariables, certificate } = await createCertificateVariables(directory);
   const database = await createTestDatabase();
@@ -94,13 +92,22 @@ export async function startProductionServer({ transportMode = 'tls', env: envOve
     ...(transportMode === 'tls' ? tlsVariables : { TRUST_PROXY: 'true' }),
     ...envOverrides,
   };
+  const clientOptions = { headers: { 'X-Forwarded-Proto': 'https' }, httpsAgent: new https.Agent({ ca: certificate }) };
+
+  return {
+    env,
+    smtpServer,
+    createClient: (replica) => createHttpClient({ ...clientOptions, baseURL: replica.url }),
+    remove: () => Promise.all([smtpServer.stop(), database.drop(), rm(directory, { recursive: true })]),
+  };
+}
+
+/** Starts one replica of a new deployment, after `npm run admin:create`. */
+export async function startProductionServer({ command = NODE_COMMAND, ...options } = {}) {
+  const { env, smtpServer, createClient, remove: removeDeployment } = await createDeployment(options);
   await runNpmScript('admin:create', [ADMIN_EMAIL], env);
-  const replica = await startReplica(env);
-  const client = createHttpClient({
-    baseURL: replica.url,
-    headers: { 'X-Forwarded-Proto': 'https' },
-    httpsAgent: new https.Agent({ ca: certificate }),
-  });
+  const replica = await startReplica(env, command);
+  const client = createClient(replica);
 
   async function createSession(contact) {
     requireSuccess(await client.post('/auth/code', { contact }));
@@ -116,9 +123,10 @@ export async function startProductionServer({ transportMode = 'tls', env: envOve
     env,
     replica,
     smtpServer,
+    createClient,
     async stop() {
       await replica.stop();
-      await Promise.all([smtpServer.stop(), database.drop(), rm(directory, { recursive: true })]);
+      await removeDeployment();
     },
   };
 }

@@ -11,17 +11,40 @@ export type Executor = NodePgDatabase;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 const REQUEST_POOL_SIZE = 10;
+// Together these two stay below the app's 10-second timeout, so that the app receives the 503.
 const CONNECTION_TIMEOUT_MS = 3000;
+const QUERY_TIMEOUT_MS = 5000;
+// Frees the row locks of a replica that froze or was cut off inside a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const MAX_TRANSACTION_ATTEMPTS = 5;
 
 // One Drizzle instance per connection, so that prepared queries can be reused across its transactions.
 const transactionByClient = new WeakMap<pg.PoolClient, Transaction>();
 
-export function createPool(databaseUrl: string, logger: Logger, size: number): pg.Pool {
+interface PoolOptions {
+  size?: number;
+  queryTimeoutMs?: number;
+}
+
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  { size = REQUEST_POOL_SIZE, queryTimeoutMs = QUERY_TIMEOUT_MS }: PoolOptions,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    fallback_application_name: 'cornerpost',
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // PostgreSQL enforces the first timeout. The driver enforces the second, for a database that does not answer.
+    statement_timeout: queryTimeoutMs,
+    query_timeout: queryTimeoutMs,
+    // Only in pipeline mode does the driver close a connection after query_timeout, instead of reusing it.
+    pipeline: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   const logConnectionError = (error: Error): void => logger.warn({ error }, 'database connection lost');
   pool.on('error', logConnectionError);
@@ -30,8 +53,8 @@ export function createPool(databaseUrl: string, logger: Logger, size: number): p
   return pool;
 }
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
-  return drizzle(createPool(databaseUrl, logger, REQUEST_POOL_SIZE), DRIZZLE_OPTIONS);
+export function connectDatabase(databaseUrl: string, logger: Logger, options: PoolOptions = {}): Database {
+  return drizzle(createPool(databaseUrl, logger, options), DRIZZLE_OPTIONS);
 }
 
 async function runTransactionOnce<T>(db: Database, callback: (tx: Transaction) => Promise<T>): Promise<T> {

@@ -1,11 +1,16 @@
 import pg from 'pg';
 
-// SQLSTATE: connection exceptions, too many connections, database not accepting connections, and shutdowns.
-const UNAVAILABLE_SQLSTATE = /^(?:08...|53300|55000|57P0.)$/;
+// SQLSTATE: connection exceptions, a read-only former primary, an idle transaction's timeout, a refused login,
+// a missing database, exhausted resources, a database not accepting connections, statement timeouts and shutdowns.
+const UNAVAILABLE_SQLSTATE = /^(?:08...|25006|25P03|28...|3D000|53...|55000|57...)$/;
 const NETWORK_ERROR_CODE = /^E(?:CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)$/;
 // The pg driver raises these without a code.
-const DRIVER_MESSAGE =
-  /^(?:Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+const DRIVER_MESSAGE_PREFIXES = [
+  'Connection terminated',
+  'timeout exceeded when trying to connect',
+  'Query read timeout',
+  'Client has encountered a connection error',
+];
 
 export function isDatabaseUnavailable(error: unknown): boolean {
   if (!(error instanceof Error)) {
@@ -15,7 +20,9 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   return (
     UNAVAILABLE_SQLSTATE.test(code) ||
     NETWORK_ERROR_CODE.test(code) ||
-    DRIVER_MESSAGE.test(error.message) ||
+    // A Unix socket that is gone gives ENOENT, as any missing file does.
+    ('syscall' in error && error.syscall === 'connect') ||
+    DRIVER_MESSAGE_PREFIXES.some((prefix) => error.message.startsWith(prefix)) ||
     isDatabaseUnavailable(error.cause)
   );
 }

@@ -1,25 +1,51 @@
 import type { Page } from '@cornerpost/contracts';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { createFieldError } from '../errors';
+import type { Executor } from './client';
 
-type SequencedTable = PgTable & { id: PgColumn; sequenceNo: PgColumn };
+type PagedTable = PgTable & { id: PgColumn };
 
-/** A cursor is the id of the previous page's last row. Order the query by `sequenceNo`, descending. */
-export function matchRowsAfterCursor(table: SequencedTable, cursor: string | undefined): SQL | undefined {
-  return cursor === undefined
-    ? undefined
-    : sql`${table.sequenceNo} < (select ${table.sequenceNo} from ${table} where ${table.id} = ${cursor})`;
+/** A cursor is the id of the previous page's last row. */
+export async function selectCursorKey(
+  db: Executor,
+  table: PagedTable,
+  sortKey: PgColumn | SQL,
+  cursor: string,
+  ownerCondition?: SQL,
+): Promise<string> {
+  const [row] = await db
+    .select({ sortKey: sql<string>`${sortKey}::text` })
+    .from(table)
+    .where(and(eq(table.id, cursor), ownerCondition));
+  if (!row) {
+    throw createFieldError('cursor', 'Expected the nextCursor of an earlier page');
+  }
+  return row.sortKey;
 }
 
-/** Like `matchRowsAfterCursor`, for a query ordered by `sortKey` and then `id`, both ascending. */
-export function matchSortedRowsAfterCursor(
-  table: PgTable & { id: PgColumn },
-  sortKey: PgColumn | SQL,
+/** For a query ordered by `sequenceNo`, descending. The cursor's row must match `ownerCondition`. */
+export async function matchRowsAfterCursor(
+  db: Executor,
+  table: PagedTable & { sequenceNo: PgColumn },
   cursor: string | undefined,
-): SQL | undefined {
+  ownerCondition?: SQL,
+): Promise<SQL | undefined> {
   return cursor === undefined
     ? undefined
-    : sql`(${sortKey}, ${table.id}) > (select ${sortKey}, ${table.id} from ${table} where ${table.id} = ${cursor})`;
+    : sql`${table.sequenceNo} < ${await selectCursorKey(db, table, table.sequenceNo, cursor, ownerCondition)}`;
+}
+
+/** For a query ordered by `sortKey` and then `id`, both ascending. */
+export async function matchSortedRowsAfterCursor(
+  db: Executor,
+  table: PagedTable,
+  sortKey: PgColumn | SQL,
+  cursor: string | undefined,
+): Promise<SQL | undefined> {
+  return cursor === undefined
+    ? undefined
+    : sql`(${sortKey}, ${table.id}) > (${await selectCursorKey(db, table, sortKey, cursor)}, ${cursor})`;
 }
 
 /** Select `limit + 1` rows: the extra row shows that another page follows. */

@@ -2,6 +2,7 @@ import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import type { MerchantCaller, OperatorCaller, SessionCaller } from '../callers';
 import type { Dependencies } from '../dependencies';
+import { normalizeClientAddress } from './clientAddress';
 
 export interface AppEnv {
   Bindings: HttpBindings;
@@ -23,5 +24,5 @@ export function getClientAddress(c: AppContext): string {
   // The proxy appends the address that it saw. Earlier entries come from the client and prove nothing.
   const forwardedAddress =
     c.var.deps.config.transport.mode === 'proxy' ? c.req.header('X-Forwarded-For')?.split(',').at(-1) : undefined;
-  return forwardedAddress?.trim() ?? c.env.incoming.socket.remoteAddress ?? '';
+  return normalizeClientAddress(forwardedAddress) ?? normalizeClientAddress(c.env.incoming.socket.remoteAddress) ?? '';
 }

@@ -13,6 +13,10 @@ export function toDomainError(error: Error, c: AppContext): DomainError {
   if (error instanceof HTTPException && error.status < 500) {
     return createFieldError(error.status === 415 ? 'Content-Type' : 'body', error.message);
   }
+  // Its ECONNRESET would otherwise be logged as an outage of the database.
+  if (c.env.incoming.errored && !c.env.incoming.complete) {
+    return createFieldError('body', 'The client closed the connection before the end of the request body');
+  }
 
   c.var.deps.logger.error({ error, requestId: c.var.requestId }, 'request failed');
   return isDatabaseUnavailable(error)

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { DomainError } from '../errors';
 import { ACCESS_MIDDLEWARE, type Access } from '../middleware/access';
 import { limitBodySize, MAX_JSON_BODY_BYTES } from '../middleware/bodyLimit';
+import { requireUtf8Body, requireUtf8Query } from '../middleware/utf8';
 import type { AppEnv } from './context';
 
 const MAX_REPORTED_ISSUES = 20;
@@ -49,13 +50,17 @@ export function defineRoute<const Contract extends RouteContract>({
   maxBodyBytes = MAX_JSON_BODY_BYTES,
   ...route
 }: Contract): Omit<Contract, 'access' | 'maxBodyBytes'> {
+  const body = route.request?.body;
   return {
     ...route,
     'x-access': access,
     security: access === 'public' ? [] : [{ bearerAuth: [] }],
-    middleware: route.request?.body
-      ? [ACCESS_MIDDLEWARE[access], limitBodySize(maxBodyBytes)]
-      : [ACCESS_MIDDLEWARE[access]],
+    middleware: [
+      ACCESS_MIDDLEWARE[access],
+      ...(route.request?.query ? [requireUtf8Query] : []),
+      ...(body ? [limitBodySize(maxBodyBytes)] : []),
+      ...(body?.content['application/json'] ? [requireUtf8Body] : []),
+    ],
     responses: { ...route.responses, default: describeJsonResponse(errorResponseSchema, 'An error.') },
   };
 }

@@ -28,6 +28,7 @@ export interface JobPayloads {
   compact_counts: unknown;
   queue_reminders: unknown;
   requeue_stalled_notices: unknown;
+  unlock_stalled_jobs: unknown;
   send_email_notice: NoticeJob;
   send_phone_notice: NoticeJob;
   recheck_whatsapp_failure: WhatsAppFailureJob;

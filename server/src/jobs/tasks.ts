@@ -8,9 +8,10 @@ import { eraseExpiredData } from '../modules/retention/jobs';
 import { deliverWebhook, retryWebhook } from '../modules/webhooks/jobs';
 import { recheckWhatsAppFailure } from '../modules/whatsapp/service';
 import type { JobHandler, JobName } from './queue';
+import { unlockStalledJobs } from './stalledJobs';
 
 /** Each group has its own workers, so that slow jobs in one group cannot delay another. */
-interface WorkerGroup {
+export interface WorkerGroup {
   concurrency: number;
   crontab?: string;
   handlers: { [Name in JobName]?: JobHandler<Name> };
@@ -24,12 +25,14 @@ export const WORKER_GROUPS: WorkerGroup[] = [
       '*/5 * * * * compact_counts ?max=1',
       '*/10 * * * * queue_reminders ?max=1',
       '* * * * * requeue_stalled_notices ?max=1',
+      '* * * * * unlock_stalled_jobs ?max=1',
     ].join('\n'),
     handlers: {
       erase_expired_data: eraseExpiredData,
       compact_counts: compactCounts,
       queue_reminders: queueDueReminders,
       requeue_stalled_notices: requeueStalledNotices,
+      unlock_stalled_jobs: unlockStalledJobs,
       send_email_notice: sendNotice,
     },
   },

@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { MiddlewareHandler } from 'hono';
-import { routePath } from 'hono/route';
+import { matchedRoutes } from 'hono/route';
 import type { Dependencies } from '../dependencies';
-import type { AppEnv } from '../http/context';
+import type { AppContext, AppEnv } from '../http/context';
+
+export type RequestObserver = (outcome: { method: string; route: string; status: number; durationMs: number }) => void;
+
+const GLOBAL_MIDDLEWARE_PATH = '/*';
+
+/** Logs name the template, never the URL: paths hold tokens, and queries hold names and coordinates. */
+function getRouteTemplate(c: AppContext): string {
+  return matchedRoutes(c).find(({ path }) => path !== GLOBAL_MIDDLEWARE_PATH)?.path ?? 'unmatched';
+}
 
 /** Gives the request its dependencies and id, and logs its outcome. */
-export function createRequestContext(deps: Dependencies): MiddlewareHandler<AppEnv> {
+export function createRequestContext(deps: Dependencies, observeRequest?: RequestObserver): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     const startTime = performance.now();
     const requestId = randomUUID();
@@ -15,9 +24,9 @@ export function createRequestContext(deps: Dependencies): MiddlewareHandler<AppE
 
     await next();
 
-    // The route template, never the URL: paths hold tokens, and queries hold names and coordinates.
-    const route = routePath(c);
     const durationMs = Math.round((performance.now() - startTime) * 10) / 10;
-    deps.logger.info({ requestId, method: c.req.method, route, status: c.res.status, durationMs }, 'request');
+    const outcome = { requestId, method: c.req.method, route: getRouteTemplate(c), status: c.res.status, durationMs };
+    deps.logger.info(outcome, 'request');
+    observeRequest?.(outcome);
   };
 }

@@ -4,7 +4,7 @@ import type { Dependencies } from '../../dependencies';
 import { DomainError } from '../../errors';
 import { eraseIdDocuments } from '../id-documents/service';
 import { eraseNotices } from '../notices/service';
-import { redeemOneTimeCode } from '../one-time-codes/service';
+import { eraseOneTimeCodes, redeemOneTimeCode } from '../one-time-codes/service';
 import { anonymizeRecipient, linkParcels, transferParcels } from '../recipients/service';
 import { assertNotLastAdmin } from '../roles/service';
 import { endUserSessions } from '../sessions/service';
@@ -28,17 +28,20 @@ function listContacts({ email, phone }: UserRow): Contact[] {
   return contacts.filter((contact): contact is Contact => contact.value !== null);
 }
 
-async function eraseAccount(tx: Transaction, user: UserRow, now: Date): Promise<void> {
+async function eraseAccount(deps: Dependencies, tx: Transaction, user: UserRow): Promise<void> {
   await assertNotLastAdmin(tx, user);
   const shipmentIds = await anonymizeRecipient(tx, user.id, listContacts(user));
   await eraseIdDocuments(tx, shipmentIds);
   await eraseNotices(tx, shipmentIds);
+  for (const contact of listContacts(user)) {
+    await eraseOneTimeCodes(deps, tx, contact);
+  }
   await endUserSessions(tx, user.id);
-  await updateUser(tx, user.id, { ...ANONYMOUS_USER, deletedAt: now });
+  await updateUser(tx, user.id, { ...ANONYMOUS_USER, deletedAt: deps.clock.now() });
 }
 
-export async function deleteAccount({ db, clock }: Dependencies, userId: string): Promise<void> {
-  await runTransaction(db, async (tx) => eraseAccount(tx, await lockSignedInUser(tx, userId), clock.now()));
+export async function deleteAccount(deps: Dependencies, userId: string): Promise<void> {
+  await runTransaction(deps.db, async (tx) => eraseAccount(deps, tx, await lockSignedInUser(tx, userId)));
 }
 
 /** Deletes the account of whoever proves the contact. Returns false if no account holds it. */
@@ -46,7 +49,7 @@ export function deleteAccountByCode(deps: Dependencies, { contact, code }: CodeV
   return redeemOneTimeCode(deps, { contact, code, purpose: 'delete_account' }, async (tx) => {
     const user = await lockContactHolder(tx, contact);
     if (user) {
-      await eraseAccount(tx, user, deps.clock.now());
+      await eraseAccount(deps, tx, user);
     }
     return user !== undefined;
   });
@@ -54,11 +57,11 @@ export function deleteAccountByCode(deps: Dependencies, { contact, code }: CodeV
 
 /** Takes the contact, and the parcels sent to it, away from the account that holds it. */
 async function takeOverContact(
+  deps: Dependencies,
   tx: Transaction,
   contact: Contact,
   holder: UserRow,
   userId: string,
-  now: Date,
 ): Promise<void> {
   if (holder.roles.some((role) => role !== 'recipient')) {
     throw new DomainError('contact_in_use', 'contact belongs to a staff account');
@@ -68,7 +71,7 @@ async function takeOverContact(
   if (listContacts(remainingAccount).length > 0) {
     await updateUser(tx, holder.id, { [contact.kind]: null });
   } else {
-    await eraseAccount(tx, remainingAccount, now);
+    await eraseAccount(deps, tx, remainingAccount);
   }
 }
 
@@ -78,7 +81,7 @@ export function addContact(deps: Dependencies, userId: string, { contact, code }
     const holder = await lockContactHolder(tx, contact);
     await lockSignedInUser(tx, userId);
     if (holder && holder.id !== userId) {
-      await takeOverContact(tx, contact, holder, userId, deps.clock.now());
+      await takeOverContact(deps, tx, contact, holder, userId);
     }
     await updateUser(tx, userId, { [contact.kind]: contact.value });
     await linkParcels(tx, contact, userId);

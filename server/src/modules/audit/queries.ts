@@ -14,7 +14,7 @@ export async function insertAuditEntry(db: Executor, entry: NewAuditEntry): Prom
   await db.insert(auditEntries).values(entry);
 }
 
-export function selectAuditPage(db: Executor, query: AuditQuery): Promise<TimedRow<AuditEntry>[]> {
+export async function selectAuditPage(db: Executor, query: AuditQuery): Promise<TimedRow<AuditEntry>[]> {
   return db
     .select({
       id: auditEntries.id,
@@ -38,7 +38,7 @@ export function selectAuditPage(db: Executor, query: AuditQuery): Promise<TimedR
       and(
         query.action && eq(auditEntries.action, query.action),
         query.targetId ? eq(auditEntries.targetId, query.targetId) : undefined,
-        matchRowsAfterCursor(auditEntries, query.cursor),
+        await matchRowsAfterCursor(db, auditEntries, query.cursor),
       ),
     )
     .orderBy(desc(auditEntries.sequenceNo))

@@ -21,7 +21,7 @@ export async function updateMerchant(db: Executor, merchantId: string, update: M
   await db.update(merchants).set(update).where(eq(merchants.id, merchantId));
 }
 
-export function selectMerchantPage(db: Executor, query: DirectoryQuery): Promise<MerchantSummary[]> {
+export async function selectMerchantPage(db: Executor, query: DirectoryQuery): Promise<MerchantSummary[]> {
   return db
     .select({
       ...merchantSelection,
@@ -33,7 +33,7 @@ export function selectMerchantPage(db: Executor, query: DirectoryQuery): Promise
       and(
         matchSearchWords(merchants.searchText, query.search),
         query.status && eq(merchants.active, query.status === 'active'),
-        matchSortedRowsAfterCursor(merchants, merchants.searchText, query.cursor),
+        await matchSortedRowsAfterCursor(db, merchants, merchants.searchText, query.cursor),
       ),
     )
     .orderBy(merchants.searchText, merchants.id)

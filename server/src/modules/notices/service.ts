@@ -109,7 +109,7 @@ export async function recordSendFailure(
   }
 }
 
-/** The queue keeps the job of a killed replica locked for 4 hours, so its notice gets a second job. */
+/** An interrupted attempt is already counted, so running its job again sends nothing. This queues the next one. */
 export async function requeueStalledNotices({ db, clock }: Dependencies): Promise<void> {
   await requeueNoticesDueBefore(db, subMinutes(clock.now(), STALLED_AFTER_MINUTES), clock.now());
 }

@@ -139,3 +139,8 @@ export function redeemOneTimeCode<T>(
 export async function eraseExpiredOneTimeCodes({ db, clock }: Dependencies): Promise<void> {
   await deleteCodesAndRequestsBefore(db, subHours(clock.now(), LONGEST_WINDOW_HOURS));
 }
+
+/** Erases the contact's pending code and the hashes by which its requests are counted. */
+export async function eraseOneTimeCodes(deps: Dependencies, tx: Transaction, contact: Contact): Promise<void> {
+  await deleteContactState(tx, hashValue(deps, contact.value));
+}

@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { retrievePickupCode, setUpTestServer, START_TIME } from '../../../test/suite';
+import { authenticateSession } from '../sessions/service';
+import { acknowledgePickupCode } from './service';
 
-const { clock, createReadyParcel, createShipment, queryRows, signIn } = await setUpTestServer();
+const { clock, createReadyParcel, createShipment, deps, queryRows, signIn } = await setUpTestServer();
 const CODE_REQUEST = { publicKey: Buffer.alloc(32, 9).toString('base64') };
 
 describe('parcels', () => {
@@ -80,4 +82,14 @@ describe('pickup code', () => {
 
     expect(Object.values(row).map(String)).not.toContain(code);
   });
+});
+
+test('ignores an acknowledgement whose session ends after it was authenticated', async () => {
+  const { recipient, shipment } = await createReadyParcel();
+  const session = await authenticateSession(deps, recipient.token);
+  await recipient.post('/auth/sign-out');
+
+  await acknowledgePickupCode(deps, session, shipment.id);
+
+  expect(await queryRows('select from code_retrievals where shipment_id = $1', [shipment.id])).toEqual([]);
 });

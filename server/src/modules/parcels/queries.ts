@@ -1,8 +1,8 @@
 import type { Parcel, ShipmentStatus } from '@cornerpost/contracts';
-import { and, desc, eq, gt, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SessionCaller } from '../../callers';
 import type { Executor } from '../../db/client';
-import { codeRetrievals, merchants, points, shipments } from '../../db/schema';
+import { codeRetrievals, merchants, points, sessions, shipments } from '../../db/schema';
 import { eventsSelection, pointSelection } from '../../db/selections';
 import { bindParameter, prepareStatement, type Statement } from '../../db/statements';
 
@@ -85,6 +85,19 @@ export async function selectCodeState(
   return codeState;
 }
 
-export async function insertCodeRetrieval(db: Executor, retrieval: typeof codeRetrievals.$inferInsert): Promise<void> {
-  await db.insert(codeRetrievals).values(retrieval).onConflictDoNothing();
+/** Stores nothing if the session has ended since the request was authenticated. */
+export async function insertCodeRetrieval(
+  db: Executor,
+  { shipmentId, sessionId, codeVersion }: typeof codeRetrievals.$inferInsert,
+): Promise<void> {
+  const row = db
+    .select({
+      shipmentId: sql<string>`${shipmentId}`.as('shipment_id'),
+      sessionId: sessions.id,
+      codeVersion: sql<number>`${codeVersion}`.as('code_version'),
+    })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId))
+    .for('key share');
+  await db.insert(codeRetrievals).select(row).onConflictDoNothing();
 }

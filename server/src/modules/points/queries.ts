@@ -51,7 +51,7 @@ export function countPoints(db: Executor, query: DirectoryQuery): Promise<number
   return db.$count(points, matchPointFilters(query));
 }
 
-export function selectPointPage(db: Executor, query: DirectoryQuery): Promise<PointSummary[]> {
+export async function selectPointPage(db: Executor, query: DirectoryQuery): Promise<PointSummary[]> {
   return db
     .select({
       id: points.id,
@@ -63,7 +63,7 @@ export function selectPointPage(db: Executor, query: DirectoryQuery): Promise<Po
       occupiedCount: db.$count(shipments, and(eq(shipments.pointId, points.id), isShipmentReady)),
     })
     .from(points)
-    .where(and(matchPointFilters(query), matchSortedRowsAfterCursor(points, foldedName, query.cursor)))
+    .where(and(matchPointFilters(query), await matchSortedRowsAfterCursor(db, points, foldedName, query.cursor)))
     .orderBy(foldedName, points.id)
     .limit(query.limit + 1);
 }

@@ -58,7 +58,11 @@ export async function selectShipment(
 }
 
 // Not prepared: the best plan depends on how common the searched words are.
-export function selectShipmentPage(db: Executor, merchantId: string, query: ShipmentListQuery): Promise<ShipmentRow[]> {
+export async function selectShipmentPage(
+  db: Executor,
+  merchantId: string,
+  query: ShipmentListQuery,
+): Promise<ShipmentRow[]> {
   return db
     .select(shipmentSelection)
     .from(shipments)
@@ -68,7 +72,7 @@ export function selectShipmentPage(db: Executor, merchantId: string, query: Ship
         eq(shipments.merchantId, merchantId),
         query.status && eq(shipments.status, query.status),
         matchSearchWords(shipments.searchText, query.search),
-        matchRowsAfterCursor(shipments, query.cursor),
+        await matchRowsAfterCursor(db, shipments, query.cursor, eq(shipments.merchantId, merchantId)),
       ),
     )
     .orderBy(desc(shipments.sequenceNo))

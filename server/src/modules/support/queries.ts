@@ -8,13 +8,14 @@ import {
   type ShipmentSummary,
   type TimelineEvent,
 } from '@cornerpost/contracts/admin';
-import { and, desc, eq, exists, gt, lte, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lte, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '../../db/client';
-import { matchRowsAfterCursor } from '../../db/pagination';
+import { matchRowsAfterCursor, matchSortedRowsAfterCursor, selectCursorKey } from '../../db/pagination';
 import { handovers, lockers, merchants, notices, points, shipmentEvents, shipments, users } from '../../db/schema';
 import { matchSearchWords } from '../../db/search';
 import { isShipmentReady, type TimedRow } from '../../db/selections';
+import { getOnlyRow } from '../../db/statements';
 
 export type SummaryRow = Omit<ShipmentSummary, 'createdAt' | 'readyAt'> & { createdAt: Date; readyAt: Date | null };
 
@@ -29,9 +30,10 @@ const summarySelection = {
   orderRef: shipments.orderRef,
   recipientName: shipments.recipientName,
   status: shipments.status,
-  merchantName: merchants.name,
-  pointName: points.name,
-  pointCity: points.city,
+  // With joins instead, the planner overestimates the matches of a search and reads every point.
+  merchantName: sql<string>`(select name from ${merchants} where ${eq(merchants.id, shipments.merchantId)})`,
+  pointName: sql<string>`(select name from ${points} where ${eq(points.id, shipments.pointId)})`,
+  pointCity: sql<string>`(select city from ${points} where ${eq(points.id, shipments.pointId)})`,
   createdAt: shipments.createdAt,
   readyAt: shipments.readyAt,
 };
@@ -39,69 +41,91 @@ const summarySelection = {
 const userName = sql<string | null>`coalesce(nullif(${users.name}, ''), ${users.email}, ${users.phone})`;
 const laterNotices = alias(notices, 'later_notices');
 
-/** Matches a parcel whose newest notice failed recently and can still be sent. */
-function matchFailedNotice(db: Executor, now: Date): SQL {
-  const laterNoticeQuery = db
-    .select()
-    .from(laterNotices)
-    .where(
-      and(
-        eq(laterNotices.shipmentId, notices.shipmentId),
-        // A resend reuses its row, so the time of the last attempt orders notices.
-        sql`(${laterNotices.dueAt}, ${laterNotices.sequenceNo}) > (${notices.dueAt}, ${notices.sequenceNo})`,
-        ne(laterNotices.channel, 'push'),
-      ),
-    );
-  const failedNoticeQuery = db
-    .select()
-    .from(notices)
-    .where(
-      and(
-        eq(notices.shipmentId, shipments.id),
-        eq(notices.status, 'failed'),
-        ne(notices.channel, 'push'),
-        gt(notices.createdAt, addFullDays(now, -FAILED_NOTICE_ALERT_DAYS)),
-        or(isShipmentReady, eq(notices.kind, 'delivered')),
-        notExists(laterNoticeQuery),
-      ),
-    );
-  return exists(failedNoticeQuery);
-}
-
-function matchAlert(db: Executor, alert: ShipmentAlert, now: Date): SQL | undefined {
-  return alert === 'notice_failed'
-    ? matchFailedNotice(db, now)
-    : and(isShipmentReady, lte(shipments.readyAt, addFullDays(now, -PICKUP_WINDOW_DAYS)));
-}
-
 function matchShipmentSearch(search = ''): SQL | undefined {
   const { contact } = normalizeContact(search);
-  const contactColumn = contact?.kind === 'email' ? shipments.recipientEmail : shipments.recipientPhone;
-  // An order reference can look like a phone number, so a contact does not rule out the other fields.
-  return or(contact && eq(contactColumn, contact.value), matchSearchWords(shipments.searchText, search));
+  if (contact?.kind === 'email') {
+    return eq(shipments.recipientEmail, contact.value);
+  }
+  // An order reference can look like a phone number, so a phone number does not rule out the other fields.
+  return or(contact && eq(shipments.recipientPhone, contact.value), matchSearchWords(shipments.searchText, search));
 }
 
-export function selectSummaryPage(db: Executor, query: ShipmentSearchQuery, now: Date): Promise<SummaryRow[]> {
+function matchFilters({ search, status, merchantId }: ShipmentSearchQuery): SQL | undefined {
+  return and(
+    matchShipmentSearch(search),
+    status && eq(shipments.status, status),
+    merchantId ? eq(shipments.merchantId, merchantId) : undefined,
+  );
+}
+
+export async function selectNewestPage(db: Executor, query: ShipmentSearchQuery): Promise<SummaryRow[]> {
   return db
     .select(summarySelection)
     .from(shipments)
-    .innerJoin(merchants, eq(merchants.id, shipments.merchantId))
-    .innerJoin(points, eq(points.id, shipments.pointId))
-    .where(
-      and(
-        matchShipmentSearch(query.search),
-        query.status && eq(shipments.status, query.status),
-        query.alert && matchAlert(db, query.alert, now),
-        query.merchantId ? eq(shipments.merchantId, query.merchantId) : undefined,
-        matchRowsAfterCursor(shipments, query.cursor),
-      ),
-    )
+    .where(and(matchFilters(query), await matchRowsAfterCursor(db, shipments, query.cursor)))
     .orderBy(desc(shipments.sequenceNo))
     .limit(query.limit + 1);
 }
 
-export function countAlerts(db: Executor, alert: ShipmentAlert, now: Date): Promise<number> {
-  return db.$count(shipments, matchAlert(db, alert, now));
+function matchReturnDue(now: Date): SQL | undefined {
+  return and(isShipmentReady, lte(shipments.readyAt, addFullDays(now, -PICKUP_WINDOW_DAYS)));
+}
+
+export function countReturnsDue(db: Executor, now: Date): Promise<number> {
+  return db.$count(shipments, matchReturnDue(now));
+}
+
+/** The parcel that has waited longest comes first. */
+export async function selectReturnDuePage(db: Executor, query: ShipmentSearchQuery, now: Date): Promise<SummaryRow[]> {
+  const isAfterCursor = await matchSortedRowsAfterCursor(db, shipments, shipments.readyAt, query.cursor);
+  return db
+    .select(summarySelection)
+    .from(shipments)
+    .where(and(matchReturnDue(now), matchFilters(query), isAfterCursor))
+    .orderBy(shipments.readyAt, shipments.id)
+    .limit(query.limit + 1);
+}
+
+/** Joins a shipment to its last notice, if that failed recently and can still be sent. Push notices do not count. */
+function matchFailedNotice(db: Executor, now: Date): SQL | undefined {
+  // A resend reuses its row, so the time of the last attempt orders notices.
+  const isLater = sql`(${laterNotices.dueAt}, ${laterNotices.sequenceNo}) > (${notices.dueAt}, ${notices.sequenceNo})`;
+  const laterNoticeQuery = db
+    .select()
+    .from(laterNotices)
+    .where(and(eq(laterNotices.shipmentId, notices.shipmentId), ne(laterNotices.channel, 'push'), isLater));
+  return and(
+    eq(notices.shipmentId, shipments.id),
+    eq(notices.status, 'failed'),
+    ne(notices.channel, 'push'),
+    gt(notices.dueAt, addFullDays(now, -FAILED_NOTICE_ALERT_DAYS)),
+    or(isShipmentReady, eq(notices.kind, 'delivered')),
+    notExists(laterNoticeQuery),
+  );
+}
+
+export async function countFailedNotices(db: Executor, now: Date): Promise<number> {
+  const rows = await db.select({ totalCount: count() }).from(shipments).innerJoin(notices, matchFailedNotice(db, now));
+  return getOnlyRow(rows).totalCount;
+}
+
+/** The most recent failure comes first. */
+export async function selectFailedNoticePage(
+  db: Executor,
+  query: ShipmentSearchQuery,
+  now: Date,
+): Promise<SummaryRow[]> {
+  const cursor = query.cursor && (await selectCursorKey(db, shipments, shipments.id, query.cursor));
+  const lastAttemptTime = sql`(select max(due_at) from ${notices} where shipment_id = ${cursor} and channel <> 'push')`;
+  const cursorTime = cursor && (await selectCursorKey(db, shipments, lastAttemptTime, cursor));
+  const isAfterCursor = cursor ? sql`(${notices.dueAt}, ${shipments.id}) < (${cursorTime}, ${cursor})` : undefined;
+  return db
+    .select(summarySelection)
+    .from(shipments)
+    .innerJoin(notices, matchFailedNotice(db, now))
+    .where(and(matchFilters(query), isAfterCursor))
+    .orderBy(desc(notices.dueAt), desc(shipments.id))
+    .limit(query.limit + 1);
 }
 
 export async function selectRecord(db: Executor, shipmentId: string): Promise<RecordRow | undefined> {
@@ -119,8 +143,6 @@ export async function selectRecord(db: Executor, shipmentId: string): Promise<Re
       codeAttempts: shipments.codeAttempts,
     })
     .from(shipments)
-    .innerJoin(merchants, eq(merchants.id, shipments.merchantId))
-    .innerJoin(points, eq(points.id, shipments.pointId))
     .leftJoin(lockers, eq(lockers.id, shipments.lockerId))
     .where(eq(shipments.id, shipmentId));
   return row;

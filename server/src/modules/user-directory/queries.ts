@@ -19,7 +19,7 @@ function matchUserSearch(search = ''): SQL | undefined {
   return matchSearchWords(users.searchText, PARTIAL_PHONE_NUMBER.test(search) ? search.replace(/\D/g, '') : search);
 }
 
-export function selectUserPage(db: Executor, query: UserQuery): Promise<UserSummary[]> {
+export async function selectUserPage(db: Executor, query: UserQuery): Promise<UserSummary[]> {
   return db
     .select({ ...userSelection, sessionCount: db.$count(sessions, eq(sessions.userId, users.id)) })
     .from(users)
@@ -31,7 +31,7 @@ export function selectUserPage(db: Executor, query: UserQuery): Promise<UserSumm
         query.role && sql`${query.role} = any(${users.roles})`,
         query.pointId ? eq(users.pointId, query.pointId) : undefined,
         query.merchantId ? eq(users.merchantId, query.merchantId) : undefined,
-        matchSortedRowsAfterCursor(users, users.searchText, query.cursor),
+        await matchSortedRowsAfterCursor(db, users, users.searchText, query.cursor),
       ),
     )
     .orderBy(users.searchText, users.id)

@@ -1,4 +1,5 @@
 import { timingSafeEqual } from 'node:crypto';
+import { createTextSchema } from '@cornerpost/contracts';
 import { z } from 'zod';
 import { createFieldError, DomainError } from '../../errors';
 import { createRouter, defineRoute } from '../../http/router';
@@ -8,6 +9,9 @@ import { applyMessageStatus } from './service';
 
 // Meta batches statuses into payloads of up to 3 MB.
 const MAX_PAYLOAD_BYTES = 3 * 1024 * 1024;
+const MAX_PARAMETER_LENGTH = 1000;
+
+const parameterSchema = createTextSchema(MAX_PARAMETER_LENGTH);
 
 /** Hashing gives both values the same length, which `timingSafeEqual` requires. */
 function matchesSecret(actual: string | undefined, expected: string): boolean {
@@ -24,7 +28,7 @@ whatsAppRoutes.openapi(
     operationId: 'verifyWhatsAppWebhook',
     summary: "Answer the WhatsApp Cloud API's verification request",
     request: {
-      query: z.object({ 'hub.verify_token': z.string().optional(), 'hub.challenge': z.string().default('') }),
+      query: z.object({ 'hub.verify_token': parameterSchema.optional(), 'hub.challenge': parameterSchema.default('') }),
     },
     responses: {
       200: { description: 'The value of hub.challenge.', content: { 'text/plain': { schema: z.string() } } },
