@@ -23,10 +23,10 @@ export async function printBanner(settings: DevSettings, { startsExpo }: { start
       ['App on a phone', `${expoUrl} (scan the QR code above with Expo Go)`],
       ['App in a browser', `http://localhost:${settings.expoPort}`],
     );
-    // In a terminal Expo prints the QR code itself.
-    if (!process.stdout.isTTY) {
-      console.log(await QRCode.toString(expoUrl, { type: 'utf8' }));
-    }
+    // Expo prints no QR code in headless mode. Colours keep this one dark on light in any terminal theme.
+    console.log(
+      await QRCode.toString(expoUrl, process.stdout.isTTY ? { type: 'terminal', small: true } : { type: 'utf8' }),
+    );
   }
 
   console.log(`

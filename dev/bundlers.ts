@@ -21,7 +21,6 @@ export function startWebBuilds(): ChildProcess[] {
   );
 }
 
-/** Expo shares the terminal, so that its keyboard shortcuts work. */
 export function startExpo({ publicHost, listenAddress, expoPort, apiPort }: DevSettings): ChildProcess {
   const hostType = listenAddress === LOOPBACK_ADDRESS ? 'localhost' : 'lan';
   return spawn('expo', ['start', '--port', String(expoPort), '--host', hostType], {

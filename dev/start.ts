@@ -32,7 +32,6 @@ await runCommand(async () => {
   const stopRequested = Promise.race([
     // The listeners stay: npm forwards the Ctrl-C that this process has already received from the terminal.
     new Promise<number>((resolve) => process.on('SIGINT', () => resolve(0)).on('SIGTERM', () => resolve(0))),
-    // In a terminal Expo reads Ctrl-C as a key and exits, and no signal reaches this process.
     ...bundlers.map((bundler) => once(bundler, 'exit').then(() => bundler.exitCode ?? 0)),
     api.jobsStopped.then(() => 1),
   ]);

@@ -1,6 +1,7 @@
 export * from './brand';
 export * from './embedSnippet';
 export * from './errors';
+export * from './rules/address';
 export * from './rules/codes';
 export * from './rules/contacts';
 export * from './rules/distance';

@@ -28,25 +28,25 @@ const { recipient, phoneRecipient, allRoles } = TEST_LOGINS;
 /** The parcels that the test logins see, at the first point unless stated. */
 const FEATURED_PLANS: PartialPlan[] = [
   { recipient, merchantIndex: 0, requireId: true, timeline: { create: 2.2, dispatch: 1.3, receive: 0.6 } },
-  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 4, dispatch: 3.1, receive: 2 } },
+  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 4.2, dispatch: 3.1, receive: 2.8 } },
   { recipient, merchantIndex: 1, size: 'M', timeline: { create: 1.9, dispatch: 0.9 } },
   { recipient, merchantIndex: 0, size: 'M', timeline: { create: 0.3 } },
-  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 8, dispatch: 7, receive: 6, handOver: 4 } },
-  { recipient, merchantIndex: 0, timeline: { create: 24, dispatch: 23, receive: 22, handOver: 21 } },
-  { recipient, merchantIndex: 0, timeline: { create: 10, cancel: 9.9 } },
-  { recipient, merchantIndex: 1, timeline: { create: 33, dispatch: 32, receive: 31, return: 16 } },
-  { recipient: phoneRecipient, timeline: { create: 3, dispatch: 2, receive: 1 } },
+  { recipient, merchantIndex: 2, pointIndex: 1, timeline: { create: 8.8, dispatch: 7.2, receive: 6.6, handOver: 4.8 } },
+  { recipient, merchantIndex: 0, timeline: { create: 24.7, dispatch: 23.9, receive: 22.8, handOver: 21.1 } },
+  { recipient, merchantIndex: 0, timeline: { create: 10.8, cancel: 9.9 } },
+  { recipient, merchantIndex: 1, timeline: { create: 33.1, dispatch: 32.7, receive: 31.6, return: 16.8 } },
+  { recipient: phoneRecipient, timeline: { create: 3.2, dispatch: 2.2, receive: 1.9 } },
   { recipient: allRoles, timeline: { create: 3.1, dispatch: 2.1, receive: 1.1 } },
-  { recipient: UNREACHABLE_PERSON, timeline: { create: 4.1, dispatch: 3, receive: 2.1 } },
+  { recipient: UNREACHABLE_PERSON, timeline: { create: 4.1, dispatch: 3.7, receive: 2.1 } },
   // Due for return, nearly due, and locked by wrong codes.
-  { timeline: { create: 17, dispatch: 16, receive: 15.1 } },
-  { timeline: { create: 14, dispatch: 13, receive: 12.1 } },
-  { timeline: { create: 7, dispatch: 6, receive: 5.1, lock: 1 } },
+  { timeline: { create: 17.8, dispatch: 16.8, receive: 15.1 } },
+  { timeline: { create: 14.7, dispatch: 13.7, receive: 12.1 } },
+  { timeline: { create: 7.9, dispatch: 6.2, receive: 5.1, lock: 1.2 } },
   // Today's history.
-  { requireId: true, timeline: { create: 5, dispatch: 4, receive: 3, handOver: 0.1 } },
-  { timeline: { create: 4, dispatch: 3, receive: 1.9, handOver: 0.4 } },
-  { timeline: { create: 18, dispatch: 17, receive: 16, return: 0.8 } },
-  { timeline: { create: 2, dispatch: 1, receive: 0.62 } },
+  { requireId: true, timeline: { create: 5.9, dispatch: 4.2, receive: 3.8, handOver: 0.1 } },
+  { timeline: { create: 4.7, dispatch: 3.9, receive: 1.9, handOver: 0.4 } },
+  { timeline: { create: 18.1, dispatch: 17.9, receive: 16.1, return: 0.8 } },
+  { timeline: { create: 2.2, dispatch: 1.8, receive: 0.62 } },
 ];
 
 function buildTrafficTimeline(create: number, index: number): Timeline {

@@ -110,9 +110,6 @@ footer a {
 .tone-warning {
   --tone: var(--warning);
 }
-.tone-danger {
-  --tone: var(--dangerText);
-}
 .badge,
 .banner,
 .timeline-node {

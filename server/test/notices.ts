@@ -1,3 +1,14 @@
+import { generatePhone, requireSuccess } from './fixtures';
+
+/** Signs in a user who has verified both contacts and chosen WhatsApp. */
+export async function signInWhatsAppUser(server, readCode = server.getLastCode) {
+  const recipient = await server.signIn();
+  const contact = generatePhone();
+  await recipient.post('/me/contacts/code', { contact });
+  await recipient.post('/me/contacts/verify', { contact, code: readCode(contact) });
+  return { ...recipient, user: requireSuccess(await recipient.patch('/me', { notifyChannel: 'whatsapp' })) };
+}
+
 export function listNotices(server, shipment) {
   return server.queryRows(
     'select channel, kind, status, attempts, last_error as "lastError" from notices where shipment_id = $1 order by sequence_no',

@@ -22,10 +22,6 @@ export function summarizeNotice({ kind, merchantName, point }: NoticeContent): s
   return toSingleLine(`Your parcel from ${merchantName} ${NOTICE_PREDICATES[kind]} at ${point.name}`);
 }
 
-export function formatAddress({ address, city }: Point): string {
-  return `${address}, ${city}`;
-}
-
 export function listHoursLines({ hours }: Point): string[] {
   return listHoursRows(hours).map(({ daysLabel, hoursLabel }) => `${daysLabel} ${hoursLabel}`);
 }

@@ -1,6 +1,6 @@
-import { formatLocalDay } from '@cornerpost/contracts';
+import { formatAddress, formatLocalDay } from '@cornerpost/contracts';
 import type { PhoneMessage, PickupNoticeContent } from './senders';
-import { formatAddress, listHoursLines, toSingleLine } from './text';
+import { listHoursLines, toSingleLine } from './text';
 
 interface Template {
   name: string;

@@ -64,7 +64,7 @@ export const notices = pgTable(
       .on(table.dueAt)
       .where(sql`status = 'queued'`),
     index('notices_failed')
-      .on(table.createdAt)
+      .on(table.dueAt)
       .where(sql`status = 'failed'`),
     index()
       .on(table.messageIdHash)

@@ -1,7 +1,7 @@
-import { formatLocalDay, listHoursRows, PALETTE, type Point } from '@cornerpost/contracts';
+import { formatAddress, formatLocalDay, listHoursRows, PALETTE, type Point } from '@cornerpost/contracts';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { DeliveredNoticeContent, EmailContent, NoticeContent, PickupNoticeContent } from '../senders';
-import { buildPickupUrl, formatAddress, listHoursLines, NOTICE_HEADINGS, summarizeNotice, toSingleLine } from '../text';
+import { buildPickupUrl, listHoursLines, NOTICE_HEADINGS, summarizeNotice, toSingleLine } from '../text';
 import { ButtonLink, Card, Paragraph, renderEmailHtml } from './layout';
 
 const LINK_FOOTNOTE =

@@ -1,16 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { getNoticeEmails, listNotices, readPickupPath } from '../../../test/notices';
+import { getNoticeEmails, listNotices, readPickupPath, signInWhatsAppUser } from '../../../test/notices';
 import { findTablesHolding, generateEmail, generatePhone, setUpTestServer } from '../../../test/suite';
 
 const server = await setUpTestServer();
-
-async function signInWithBothContacts() {
-  const recipient = await server.signIn();
-  const contact = generatePhone();
-  await recipient.post('/me/contacts/code', { contact });
-  await recipient.post('/me/contacts/verify', { contact, code: server.getLastCode(contact) });
-  return recipient;
-}
 
 describe('queueing', () => {
   test('acceptance check 3: a receipt queues a ready notice', async () => {
@@ -59,8 +51,7 @@ describe('channel', () => {
   });
 
   test("uses a linked user's chosen channel", async () => {
-    const recipient = await signInWithBothContacts();
-    await recipient.patch('/me', { notifyChannel: 'whatsapp' });
+    const recipient = await signInWhatsAppUser(server);
 
     const { shipment } = await server.createStoredParcel({ recipientEmail: recipient.user.email });
 

@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { listNotices, readPickupCode, runJobsAfter } from '../../../test/notices';
+import { listNotices, readPickupCode, runJobsAfter, signInWhatsAppUser } from '../../../test/notices';
 import { findTablesHolding, generatePhone, setUpTestServer } from '../../../test/suite';
 import { buildErrorReply, buildStatusPayload, postSignedWebhook, startWhatsAppApi } from '../../../test/whatsAppApi';
 import { createWhatsAppMessenger } from '../../messaging/whatsApp';
@@ -21,16 +21,11 @@ async function sendToPhoneOnlyRecipient(recipientPhone = generatePhone()) {
   return { ...parcel, message: whatsAppApi.getMessagesTo(recipientPhone)[0] };
 }
 
-/** The user has chosen WhatsApp and also has an e-mail address. */
 async function sendToUserWithBothContacts() {
-  const recipient = await server.signIn();
-  const contact = generatePhone();
-  await recipient.post('/me/contacts/code', { contact });
-  await recipient.post('/me/contacts/verify', { contact, code: whatsAppApi.getMessagesTo(contact)[0].buttonParameter });
-  await recipient.patch('/me', { notifyChannel: 'whatsapp' });
+  const recipient = await signInWhatsAppUser(server, (phone) => whatsAppApi.getMessagesTo(phone)[0].buttonParameter);
   const { shipment } = await server.createStoredParcel({ recipientEmail: recipient.user.email });
   await server.runDueJobs();
-  return { shipment, message: whatsAppApi.getMessagesTo(contact)[1] };
+  return { shipment, message: whatsAppApi.getMessagesTo(recipient.user.phone)[1] };
 }
 
 describe('sending', () => {

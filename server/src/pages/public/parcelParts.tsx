@@ -1,5 +1,6 @@
 import {
   EVENT_LABELS,
+  formatAddress,
   formatLocalDay,
   getLocalTime,
   getOpenState,
@@ -11,7 +12,6 @@ import {
   type ShipmentEventType,
 } from '@cornerpost/contracts';
 import type { JSX } from 'hono/jsx/jsx-runtime';
-import { formatAddress } from '../../messaging/text';
 import type { Tracking } from '../../modules/tracking/service';
 
 const EVENT_SYMBOLS: Partial<Record<ShipmentEventType, string>> = { cancelled: '✗', returned: '←' };
@@ -63,7 +63,7 @@ export function PointCard({ point, visit }: { point: Point; visit: Visit }): JSX
     <section class="card">
       <div class="row">
         <span class="label grow">Pickup point</span>
-        <span class={`badge ${isOpen ? 'tone-success' : 'tone-danger'}`}>{isOpen ? 'Open now' : 'Closed'}</span>
+        <span class={`badge ${isOpen ? 'tone-success' : 'tone-warning'}`}>{isOpen ? 'Open now' : 'Closed'}</span>
       </div>
       <div>
         <PointAddress point={point} />

@@ -1,0 +1,3 @@
+export function formatAddress({ address, city }: { address: string; city: string }): string {
+  return `${address}, ${city}`;
+}
