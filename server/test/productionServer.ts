@@ -22,7 +22,8 @@ export const ADMIN_EMAIL = 'admin@cornerpost.example';
 export function runNpmScript(script, args, env) {
   return promisify(execFile)('npm', ['run', '--silent', script, '--', ...args], {
     cwd: REPOSITORY_ROOT,
-    env: { ...process.env, ...env },
+    // Playwright sets FORCE_COLOR, and Node warns on standard error if NO_COLOR is set too.
+    env: { ...process.env, FORCE_COLOR: undefined, ...env },
   });
 }
 

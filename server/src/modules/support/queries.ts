@@ -115,7 +115,7 @@ export async function selectFailedNoticePage(
   query: ShipmentSearchQuery,
   now: Date,
 ): Promise<SummaryRow[]> {
-  const cursor = query.cursor && (await selectCursorKey(db, shipments, shipments.id, query.cursor));
+  const { cursor } = query;
   const lastAttemptTime = sql`(select max(due_at) from ${notices} where shipment_id = ${cursor} and channel <> 'push')`;
   const cursorTime = cursor && (await selectCursorKey(db, shipments, lastAttemptTime, cursor));
   const isAfterCursor = cursor ? sql`(${notices.dueAt}, ${shipments.id}) < (${cursorTime}, ${cursor})` : undefined;
