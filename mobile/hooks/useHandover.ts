@@ -32,7 +32,7 @@ export function useCodeLookup(shipmentId: string | undefined): CodeLookup {
   );
 
   function refuseCode(code: string, reason: string): void {
-    scanFilter.markHandled(code);
+    lookup.scanFilter.markHandled(code);
     showSnackbar(reason, 'info');
   }
 
@@ -59,7 +59,7 @@ export function useCodeLookup(shipmentId: string | undefined): CodeLookup {
     lookup.reset();
   }
 
-  return { ...lookup, scanFilter, lastHandover, submit, submitScan, completeHandover };
+  return { ...lookup, lastHandover, submit, submitScan, completeHandover };
 }
 
 type IdDocument = Pick<HandoverRequest, 'idNumber' | 'photo'>;
