@@ -30,7 +30,7 @@ const STATEMENTS_BY_SECTION: Record<string, Record<string, string>> = {
     Location:
       'Only if you allow it, to find the nearest point. Your position goes to our server to estimate the walk, and is neither stored nor logged there.',
     Camera:
-      'Only point staff use it, to scan codes and photograph IDs. On Android, Google’s ML Kit reads the codes on the phone, and no picture goes to Google. ML Kit is built to send Google usage statistics. We remove the part that uploads them, but cannot rule out that some reach Google by another route.',
+      'Only point staff use it, to scan codes and photograph IDs. On Android, Google’s ML Kit reads the codes on the phone, and no picture goes to Google. ML Kit is built to send Google usage statistics. We remove the part that uploads them. We have not yet checked this on a phone, and cannot rule out that some reach Google by another route.',
     'Offline copy': 'The app keeps your parcels and pickup codes on the phone until you sign out.',
     Directions: 'They open in your maps app, which gets the pickup point’s location from us.',
   },
