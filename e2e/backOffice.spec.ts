@@ -199,7 +199,7 @@ test('keeps the search and the filter of a list across a reload', async ({ page,
 });
 
 test('tells the last admin why they cannot give up the role', async ({ page, server }) => {
-  await openAsAdmin(page, server, 'users');
+  await openAsAdmin(page, server, 'users?role=admin');
 
   await clickButton(page, 'Edit roles');
   await page.getByRole('checkbox', { name: 'Admin' }).uncheck();

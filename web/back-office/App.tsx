@@ -64,7 +64,7 @@ export function App(): ReactNode {
       getStyleNonce={getStyleNonce}
     >
       <Favicon />
-      <Notifications position="bottom-right" limit={3} />
+      <Notifications position="bottom-center" containerWidth={380} limit={3} />
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} />
       </QueryClientProvider>

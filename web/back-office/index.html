@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="dark" />
     <meta name="robots" content="noindex" />
     <meta property="csp-nonce" nonce="STYLE_NONCE" />
+    <!-- Stops the request for /favicon.ico; the application sets the icon. -->
+    <link rel="icon" href="data:," />
     <title>Cornerpost back office</title>
     <script type="module" src="./main.tsx"></script>
   </head>

@@ -42,6 +42,10 @@ input:focus-visible + .chip {
   color: var(--text);
 }
 
+.choice:not(:checked) {
+  border-color: var(--mutedText);
+}
+
 .badge {
   min-width: max-content;
   height: 22px;

@@ -5,6 +5,7 @@ export const MAX_CSV_MEGABYTES = 10;
 export const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * 1_000_000;
 export const MAX_CSV_ROWS = 50_000;
 
+const MAX_COLUMNS = 500;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
 const HEADER_SEARCH_CHARACTERS = 64_000;
@@ -81,6 +82,9 @@ export function readCsvTable(bytes: ArrayBuffer, expectedHeaders: string[]): Csv
   if (quoteError) {
     throw new CsvError(`Row ${(quoteError.row ?? 0) + 1} has a quotation mark (") that is misplaced or never closed.`);
   }
+  if (data.some((cells) => cells.length > MAX_COLUMNS)) {
+    throw new CsvError(`This file has more than ${MAX_COLUMNS} columns. Remove the ones that you do not need.`);
+  }
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .filter(({ cells }, index) => index > header.rowIndex && cells.some((cell) => cell.trim() !== ''));
@@ -88,18 +92,24 @@ export function readCsvTable(bytes: ArrayBuffer, expectedHeaders: string[]): Csv
     const message = `This file has more than ${MAX_CSV_ROWS.toLocaleString('en')} rows. Split it into smaller files.`;
     throw new CsvError(message, 'payload_too_large');
   }
-  return { headers: (data[header.rowIndex] ?? []).map((cell) => cell.trim()), rows };
+  return { headers: (data[header.rowIndex] ?? []).map(readCell), rows };
 }
 
-/** Returns the trimmed text of a cell, without the apostrophe that `formatCsv` adds. */
-export function readCell({ cells }: CsvRow, columnIndex: number): string {
-  const text = cells[columnIndex]?.trim() ?? '';
+/** Returns the trimmed text of a cell, without the apostrophe that `formatCsvRows` adds. */
+export function readCell(cell = ''): string {
+  // Papa Parse keeps the quotes of a cell when a space follows the delimiter.
+  const text = (/^\s+"([^"]*)"\s*$/.exec(cell)?.[1] ?? cell).trim();
   return text.startsWith("'") && NEEDS_TEXT_GUARD.test(text) ? text.slice(1) : text;
 }
 
-/** Formats for spreadsheets: a BOM marks the file as UTF-8, and an apostrophe keeps text from being evaluated. */
+/** An apostrophe keeps a spreadsheet from evaluating text. Numbers stay bare. */
+export function formatCsvRows(rows: (string | number)[][]): string {
+  return `${Papa.unparse(rows, { escapeFormulae: NEEDS_TEXT_GUARD, quotes: (cell) => typeof cell === 'string' })}\r\n`;
+}
+
+/** Formats a whole file or its start. Without the BOM, Excel would not read it as UTF-8. */
 export function formatCsv(rows: (string | number)[][]): string {
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: NEEDS_TEXT_GUARD, quotes: (cell) => typeof cell === 'string' })}\r\n`;
+  return Papa.BYTE_ORDER_MARK + formatCsvRows(rows);
 }
 
 /** The inverse of `readCsvTable`: cells stay exactly as they were read. */

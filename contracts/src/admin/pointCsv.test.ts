@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createPointRowParser, formatPointCsv, readPointTable } from './pointCsv';
+import { createPointRowParser, formatPointCsvHeader, formatPointCsvRows, readPointTable } from './pointCsv';
 
 const HEADER = 'name,address,city,lat,lon,timezone,hours';
 const ROW = 'Sol,Calle Mayor 1,Madrid,40.41,-3.7,Europe/Madrid,Sa 10:00-14:00';
@@ -31,6 +31,7 @@ describe('reading', () => {
     ['CR line endings', FILE.replaceAll('\n', '\r')],
     ['other header case and long header names', `NAME,Address,City,Latitude,Longitude,Time zone,Hours\n${ROW}`],
     ['spaces around cells', FILE.replaceAll(',', ' , ')],
+    ['a space before each quoted cell', FILE.replace(/,([^,\n]+)/g, ', "$1"')],
     ['empty rows', `\n${HEADER}\n\n,,,,,,\n${ROW}\n , \n`],
     ['a title with commas', `Points in Madrid, Vigo, Lugo, Soria, Teruel, Jaén, León, Cádiz\n${FILE}`],
     ['a typographic minus sign', FILE.replace('-3.7', '−3.7')],
@@ -64,6 +65,7 @@ describe('reading', () => {
     ['This file has no header row', ''],
     ['This file has no “city” column', FILE.replace('city', 'town')],
     ['The columns “lat” and “Latitude” mean the same', FILE.replace('hours', 'hours,Latitude')],
+    ['This file has more than 500 columns', HEADER + ','.repeat(500)],
     ['Row 3 has a quotation mark', `${FILE}"${ROW}\n${ROW}`],
   ])('refuses a file with the message: %s', (message, text) => {
     expect(() => parseCsv(text)).toThrow(message);
@@ -71,6 +73,8 @@ describe('reading', () => {
 });
 
 describe('formatting', () => {
+  const formatPointCsv = (points) => formatPointCsvHeader() + formatPointCsvRows(points);
+
   test.each(['=1+1', '+34 shop', '-Sol', '@home', '007', '1/2'])(
     'keeps the name %s as text in a spreadsheet',
     (name) => {

@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import { foldSearchText } from '../rules/text';
-import { CsvError, formatCsv, readCell, readCsvTable, type CsvRow, type CsvTable } from './csv';
+import { CsvError, formatCsv, formatCsvRows, readCell, readCsvTable, type CsvRow, type CsvTable } from './csv';
 import { formatOsmHours } from './osmHours';
 import { osmHoursSchema, type PointImportQuery } from './pointImport';
-import { pointFormSchema, type AdminPoint } from './points';
+import { pointFormSchema, type AdminPoint, type NewPoint } from './points';
 
 export const POINT_CSV_FIELDS = ['name', 'address', 'city', 'lat', 'lon', 'timezone', 'hours'] as const;
 export type PointCsvField = (typeof POINT_CSV_FIELDS)[number];
@@ -25,7 +26,16 @@ const DEACTIVATED_HEADER = 'deactivated';
 const DEACTIVATED_VALUE = 'yes';
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
-const pointRowSchema = pointFormSchema.extend({ hours: osmHoursSchema });
+/** Parses each distinct text once. Time zones and hours are slow to parse, and most rows repeat them. */
+function memoizeSchema<Output>(schema: z.ZodType<Output, string>): z.ZodType<Output, string> {
+  const resultByText = new Map<string, z.ZodSafeParseResult<Output>>();
+  return z.string().transform((text, context) => {
+    const result = resultByText.get(text) ?? schema.safeParse(text);
+    resultByText.set(text, result);
+    result.error?.issues.forEach(({ message }) => context.addIssue({ code: 'custom', message }));
+    return result.success ? result.data : z.NEVER;
+  });
+}
 
 function mapPointFields<Value>(getValue: (field: PointCsvField) => Value): Record<PointCsvField, Value> {
   return Object.fromEntries(POINT_CSV_FIELDS.map((field) => [field, getValue(field)])) as Record<PointCsvField, Value>;
@@ -73,8 +83,12 @@ function describeInvalidValue(field: PointCsvField, value: string, advice: strin
   return `${POINT_FIELD_LABELS[field]} “${excerpt}” is not valid. ${advice}.`;
 }
 
-function parsePointValues(values: Record<PointCsvField, string>, active: boolean): RowResult {
-  const { data, error } = pointRowSchema.safeParse(values);
+function parsePointValues(
+  schema: z.ZodType<NewPoint>,
+  values: Record<PointCsvField, string>,
+  active: boolean,
+): RowResult {
+  const { data, error } = schema.safeParse(values);
   if (error) {
     const reasons = error.issues.map(({ path, message }) => {
       const field = path[0] as PointCsvField;
@@ -96,21 +110,29 @@ export function createPointRowParser(headers: string[], query: PointImportQuery)
   };
   const columnIndexes = mapPointFields((field) => findColumnIndex(headers, field, query, Boolean(defaults[field])));
   const deactivatedIndex = headers.map(foldSearchText).indexOf(DEACTIVATED_HEADER);
+  const schema = pointFormSchema.extend({
+    timezone: memoizeSchema(pointFormSchema.shape.timezone),
+    hours: memoizeSchema(osmHoursSchema),
+  });
 
   return (row) => {
     // An unquoted delimiter shifts the later cells, which could otherwise pass as other coordinates.
     if (row.cells.slice(headers.length).some((cell) => cell.trim() !== '')) {
       return { error: 'This row has more cells than the header. Put quotes around values that hold the separator.' };
     }
-    const values = mapPointFields((field) => readCell(row, columnIndexes[field]) || (defaults[field] ?? ''));
-    return parsePointValues(values, readCell(row, deactivatedIndex).toLowerCase() !== DEACTIVATED_VALUE);
+    const values = mapPointFields((field) => readCell(row.cells[columnIndexes[field]]) || (defaults[field] ?? ''));
+    return parsePointValues(schema, values, readCell(row.cells[deactivatedIndex]).toLowerCase() !== DEACTIVATED_VALUE);
   };
 }
 
-export function formatPointCsv(points: ImportedPoint[]): string {
+export function formatPointCsvHeader(): string {
+  return formatCsv([[...POINT_CSV_FIELDS, DEACTIVATED_HEADER]]);
+}
+
+export function formatPointCsvRows(points: ImportedPoint[]): string {
   const rows = points.map((point) => [
     ...POINT_CSV_FIELDS.map((field) => (field === 'hours' ? formatOsmHours(point.hours) : point[field])),
     point.active ? '' : DEACTIVATED_VALUE,
   ]);
-  return formatCsv([[...POINT_CSV_FIELDS, DEACTIVATED_HEADER], ...rows]);
+  return formatCsvRows(rows);
 }

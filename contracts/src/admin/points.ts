@@ -22,7 +22,7 @@ const DEGREES_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?°?$/i;
 
 /** Degrees never reach 1,000, so a comma is always a decimal comma. */
 function parseDegrees(text: string): number {
-  const decimal = text.replace(',', '.').replace(/^[−–]/, '-');
+  const decimal = text.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-');
   return DEGREES_PATTERN.test(decimal) ? parseFloat(decimal) : NaN;
 }
 

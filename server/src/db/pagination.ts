@@ -6,7 +6,7 @@ import type { Executor } from './client';
 
 type PagedTable = PgTable & { id: PgColumn };
 
-/** A cursor is the id of the previous page's last row. */
+/** A cursor is the id of the previous page's last row. Returns that row's `sortKey`, as text to keep its precision. */
 export async function selectCursorKey(
   db: Executor,
   table: PagedTable,

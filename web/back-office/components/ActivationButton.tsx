@@ -2,10 +2,11 @@ import { PALETTE } from '@cornerpost/contracts';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { showErrorNotification, useApiMutation } from '../hooks/useApi';
+import { useApiMutation } from '../hooks/useApi';
 import { http } from '../lib/http';
 import { ConfirmDialog } from './Dialogs';
 import { Icon } from './Icon';
+import { showErrorSnackbar } from './snackbar';
 
 interface ActivationButtonProps {
   apiPath: string;
@@ -25,7 +26,7 @@ export function ActivationButton({ apiPath, resource: { name, active }, warning 
         color={active ? PALETTE.dangerText : PALETTE.success}
         leftSection={<Icon name={active ? 'block' : 'check'} />}
         loading={activation.isPending}
-        onClick={active ? confirmation.open : () => activation.mutate(undefined, { onError: showErrorNotification })}
+        onClick={active ? confirmation.open : () => activation.mutate(undefined, { onError: showErrorSnackbar })}
       >
         {active ? 'Deactivate' : 'Activate'}
       </Button>

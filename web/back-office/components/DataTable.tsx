@@ -69,7 +69,7 @@ export function TitleCell({ title, subtitle, to, ringColor }: TitleCellProps): R
   return (
     <Group gap="sm" wrap="nowrap">
       {ringColor && (
-        <Avatar variant="outline" color={ringColor} size={36} aria-hidden>
+        <Avatar variant="outline" color={ringColor} size={38} styles={{ placeholder: { fontSize: 13 } }} aria-hidden>
           {getInitials(title) || '?'}
         </Avatar>
       )}

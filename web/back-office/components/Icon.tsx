@@ -21,7 +21,6 @@ import groupUrl from '@material-design-icons/svg/filled/group.svg?inline';
 import historyUrl from '@material-design-icons/svg/filled/history.svg?inline';
 import inventory2Url from '@material-design-icons/svg/filled/inventory_2.svg?inline';
 import localShippingUrl from '@material-design-icons/svg/filled/local_shipping.svg?inline';
-import lockUrl from '@material-design-icons/svg/filled/lock.svg?inline';
 import logoutUrl from '@material-design-icons/svg/filled/logout.svg?inline';
 import mailUrl from '@material-design-icons/svg/filled/mail.svg?inline';
 import notificationsUrl from '@material-design-icons/svg/filled/notifications.svg?inline';
@@ -59,7 +58,6 @@ const ICON_URLS = {
   history: historyUrl,
   inventory_2: inventory2Url,
   local_shipping: localShippingUrl,
-  lock: lockUrl,
   logout: logoutUrl,
   mail: mailUrl,
   notifications: notificationsUrl,

@@ -21,17 +21,21 @@ export function Panel({ title, subtitle, actions, isFlush, children }: PanelProp
       style={{ overflow: 'hidden' }}
     >
       {title && (
-        <Group justify="space-between" align="start" p={20} pb={isFlush ? 8 : 0}>
-          <Box flex="1 1 8rem" miw={0}>
+        <Box p={20} pb={isFlush ? 8 : 0}>
+          <Group justify="space-between" gap={4}>
             <Title order={2}>{title}</Title>
-            {subtitle && (
-              <Text fz="sm" c="dimmed">
-                {subtitle}
-              </Text>
+            {actions && (
+              <Group gap="xs" my={-6}>
+                {actions}
+              </Group>
             )}
-          </Box>
-          {actions && <Group gap="xs">{actions}</Group>}
-        </Group>
+          </Group>
+          {subtitle && (
+            <Text fz="sm" c="dimmed" mt={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Box>
       )}
       <Box p={isFlush ? 0 : 20}>{children}</Box>
     </Paper>

@@ -70,6 +70,7 @@
 
   .sidebar {
     position: static;
+    justify-content: space-between;
     gap: 16px;
     height: auto;
     padding: 16px 20px;
@@ -78,6 +79,11 @@
   .sidebar,
   .navigation {
     flex-flow: row wrap;
+  }
+
+  .navigation {
+    flex-basis: 100%;
+    order: 1;
   }
 
   .main {

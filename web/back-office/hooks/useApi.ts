@@ -1,5 +1,3 @@
-import { PALETTE } from '@cornerpost/contracts';
-import { notifications } from '@mantine/notifications';
 import {
   useMutation,
   useQuery,
@@ -8,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useParams } from 'react-router';
-import { getErrorText } from '../lib/errorText';
+import { showSuccessSnackbar } from '../components/snackbar';
 import { http } from '../lib/http';
 
 /** Reads `path`. While only `params` change, the previous result stays on screen. */
@@ -42,12 +40,7 @@ export function useApiMutation<Result, Input = void>(
     async onSuccess() {
       queryClient.removeQueries({ type: 'inactive' });
       await queryClient.invalidateQueries();
-      notifications.show({ message: successMessage, color: PALETTE.success });
+      showSuccessSnackbar(successMessage);
     },
   });
-}
-
-/** For an action that has no form or dialog in which to show its error. */
-export function showErrorNotification(error: Error): void {
-  notifications.show({ message: getErrorText(error), color: PALETTE.dangerText });
 }

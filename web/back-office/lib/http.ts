@@ -1,5 +1,5 @@
 import type { ErrorResponse } from '@cornerpost/contracts';
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import { clearSession, useSessionStore, type SignOutReason } from './session';
 
 const REQUEST_TIMEOUT_MS = 60_000;
@@ -21,12 +21,12 @@ http.interceptors.request.use((request) => {
   return request;
 });
 
-http.interceptors.response.use(undefined, (error: unknown) => {
-  const code = getErrorResponse(error)?.code;
+http.interceptors.response.use(undefined, (error: AxiosError) => {
+  const status = error.response?.status;
+  const authorization = error.config?.headers.Authorization;
   // A late response to an earlier session must not end the current one.
-  const isCurrentSession = axios.isAxiosError(error) && error.config?.headers.Authorization === getAuthorization();
-  if (isCurrentSession && (code === 'unauthenticated' || code === 'forbidden')) {
-    clearSession(code);
+  if (authorization && authorization === getAuthorization() && (status === 401 || status === 403)) {
+    clearSession(status === 401 ? 'unauthenticated' : 'forbidden');
   }
   throw error;
 });

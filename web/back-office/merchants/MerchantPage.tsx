@@ -2,7 +2,6 @@ import type { Merchant } from '@cornerpost/contracts/admin';
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { ActivationButton } from '../components/ActivationButton';
 import { ActiveBadge } from '../components/Badges';
 import { AuditLogButton } from '../components/Buttons';
@@ -13,19 +12,12 @@ import { useRouteResource } from '../hooks/useApi';
 import { StaffPanel } from '../users/StaffPanel';
 import { ApiKeysPanel } from './ApiKeysPanel';
 import { MerchantNameDialog } from './MerchantNameDialog';
+import { RecentShipmentsPanel } from './RecentShipmentsPanel';
 
 function MerchantDetail({ merchant }: { merchant: Merchant }): ReactNode {
   const [isRenaming, renameDialog] = useDisclosure();
   const actions = (
     <>
-      <Button
-        component={Link}
-        to={`/shipments?merchantId=${merchant.id}`}
-        variant="default"
-        leftSection={<Icon name="local_shipping" />}
-      >
-        See shipments
-      </Button>
       <AuditLogButton targetId={merchant.id} />
       <ActivationButton
         apiPath={`/admin/merchants/${merchant.id}`}
@@ -50,6 +42,7 @@ function MerchantDetail({ merchant }: { merchant: Merchant }): ReactNode {
           grant={{ role: 'merchant', merchantId: merchant.id }}
           emptyText="Staff create this merchant’s shipments and API keys in the app."
         />
+        <RecentShipmentsPanel merchantId={merchant.id} />
       </SplitLayout>
       {isRenaming && (
         <MerchantNameDialog merchant={merchant} onSaved={renameDialog.close} onClose={renameDialog.close} />

@@ -20,13 +20,13 @@ export default function ActivityChart({ days, height }: { days: DailyActivity[];
       series={SERIES}
       valueFormatter={formatNumber}
       withLegend
-      legendProps={{ verticalAlign: 'top', height: 32 }}
+      legendProps={{ verticalAlign: 'top', height: 32, itemSorter: null }}
       tickLine="none"
       gridColor="var(--divider)"
       strokeDasharray={0}
       barProps={{ radius: [4, 4, 0, 0] }}
       barChartProps={{ barGap: 2, barCategoryGap: '22%' }}
-      xAxisProps={{ minTickGap: 32 }}
+      xAxisProps={{ minTickGap: 32, interval: 'equidistantPreserveStart' }}
       yAxisProps={{ allowDecimals: false, width: 'auto' }}
     />
   );

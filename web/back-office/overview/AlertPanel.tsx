@@ -6,8 +6,9 @@ import { StatusBadge } from '../components/Badges';
 import { SmallButton } from '../components/Buttons';
 import { DataTable, TitleCell, type Column } from '../components/DataTable';
 import { EmptyMessage } from '../components/Feedback';
+import { Icon } from '../components/Icon';
 import { Panel } from '../components/Panel';
-import { ALERT_LABELS, formatCount } from '../lib/format';
+import { ALERT_LABELS, formatCount, formatNumber } from '../lib/format';
 
 const PARCEL_COLUMN: Column<ShipmentSummary> = {
   header: 'Parcel',
@@ -42,8 +43,16 @@ export function AlertPanel({
   emptyText,
 }: AlertPanelProps): ReactNode {
   const listLink = totalCount > 0 && (
-    <SmallButton component={Link} to={`/shipments?alert=${alert}`} color={color}>
-      {formatCount(totalCount, 'parcel')}
+    <SmallButton
+      component={Link}
+      to={`/shipments?alert=${alert}`}
+      color={color}
+      h={30}
+      px={10}
+      aria-label={`See ${formatCount(totalCount, 'parcel')}`}
+    >
+      {formatNumber(totalCount)}
+      <Icon name="chevron_right" size={18} />
     </SmallButton>
   );
   return (

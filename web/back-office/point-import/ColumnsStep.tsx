@@ -26,7 +26,7 @@ interface ColumnsStepProps {
 }
 
 function describeFirstValue({ headers, rows: [firstRow] }: CsvTable, header?: string): string | undefined {
-  return header && firstRow && `First row: ${readCell(firstRow, headers.indexOf(header)) || '(empty)'}`;
+  return header && firstRow && `First row: ${readCell(firstRow.cells[headers.indexOf(header)]) || '(empty)'}`;
 }
 
 export function ColumnsStep({ file, initialMapping, onPreview, onBack }: ColumnsStepProps): ReactNode {
@@ -36,6 +36,8 @@ export function ColumnsStep({ file, initialMapping, onPreview, onBack }: Columns
     validate: validateMapping,
     transformValues: omitEmptyValues,
   });
+  form.watch('defaultTimezone', () => form.clearFieldError('timezoneColumn'));
+  form.watch('defaultHours', () => form.clearFieldError('hoursColumn'));
   const dryRun = useMutation({
     mutationFn: (mapping: PointImportInput) => previewImport(file, mapping),
     onSuccess: (preview, mapping) => onPreview({ mapping, preview }),

@@ -17,7 +17,7 @@ export interface CsvFile {
   table: CsvTable;
 }
 
-const ROWS_PER_REQUEST = 2000;
+const ROWS_PER_REQUEST = 3000;
 
 export async function readCsvFile(file: File): Promise<CsvFile> {
   if (file.size > MAX_CSV_BYTES) {

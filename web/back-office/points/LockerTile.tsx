@@ -5,7 +5,8 @@ import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { ConfirmDialog } from '../components/Dialogs';
-import { showErrorNotification, useApiMutation } from '../hooks/useApi';
+import { showErrorSnackbar } from '../components/snackbar';
+import { useApiMutation } from '../hooks/useApi';
 import { http } from '../lib/http';
 import classes from './Lockers.module.css';
 
@@ -35,7 +36,7 @@ export function LockerTile({ locker, apiPath }: { locker: AdminLocker; apiPath: 
             <Menu.Item
               key={size}
               disabled={isOccupied && !canHoldSize(size, locker.size)}
-              onClick={() => resize.mutate(size, { onError: showErrorNotification })}
+              onClick={() => resize.mutate(size, { onError: showErrorSnackbar })}
             >
               Change size to {size}
             </Menu.Item>

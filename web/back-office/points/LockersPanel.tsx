@@ -8,8 +8,8 @@ import { Icon } from '../components/Icon';
 import { Panel } from '../components/Panel';
 import { useApiQuery } from '../hooks/useApi';
 import { AddLockersDialog } from './AddLockersDialog';
-import { LockerTile } from './LockerTile';
 import classes from './Lockers.module.css';
+import { LockerTile } from './LockerTile';
 
 function describeOccupancy(lockers: AdminLocker[] = []): string | undefined {
   const occupiedCount = lockers.filter(({ occupiedBy }) => occupiedBy).length;

@@ -10,7 +10,8 @@ import { ACTIVE_FILTER_LABELS, ChipFilter, SearchFilter } from '../components/Fi
 import { Icon } from '../components/Icon';
 import { PagedTable } from '../components/PagedTable';
 import { PageLayout } from '../components/PageLayout';
-import { showErrorNotification, useApiQuery } from '../hooks/useApi';
+import { showErrorSnackbar } from '../components/snackbar';
+import { useApiQuery } from '../hooks/useApi';
 import { useUrlFilters } from '../hooks/useUrlFilters';
 import { saveCsvFile } from '../lib/files';
 import { formatCount } from '../lib/format';
@@ -33,7 +34,7 @@ export function PointsPage(): ReactNode {
   const csvExport = useMutation({
     mutationFn: () => http.get<Blob>('/admin/points.csv', { responseType: 'blob' }),
     onSuccess: ({ data }) => saveCsvFile('points.csv', data),
-    onError: showErrorNotification,
+    onError: showErrorSnackbar,
   });
 
   const actions = (

@@ -7,7 +7,7 @@ import { SmallButton } from '../components/Buttons';
 import { Icon } from '../components/Icon';
 import { Panel } from '../components/Panel';
 import { PropertyList } from '../components/PropertyList';
-import { showErrorNotification } from '../hooks/useApi';
+import { showErrorSnackbar } from '../components/snackbar';
 import { DELETED_ACCOUNT_LABEL, formatTimestamp } from '../lib/format';
 import { http } from '../lib/http';
 
@@ -16,7 +16,7 @@ import { http } from '../lib/http';
 function IdNumber({ documentId }: { documentId: string }): ReactNode {
   const view = useMutation({
     mutationFn: async () => (await http.get<{ idNumber: string }>(`/admin/id-documents/${documentId}/number`)).data,
-    onError: showErrorNotification,
+    onError: showErrorSnackbar,
   });
   return view.data ? (
     <PropertyList properties={{ 'ID number': view.data.idNumber }} />
@@ -37,7 +37,7 @@ function IdPhoto({ handoverId }: { handoverId: string }): ReactNode {
       const { data } = await http.get<Blob>(`/handovers/${handoverId}/photo`, { responseType: 'blob' });
       return URL.createObjectURL(data);
     },
-    onError: showErrorNotification,
+    onError: showErrorSnackbar,
   });
   useEffect(() => (photoUrl ? () => URL.revokeObjectURL(photoUrl) : undefined), [photoUrl]);
 

@@ -7,7 +7,8 @@ import { DataTable, TitleCell, type Column } from '../components/DataTable';
 import { EmptyMessage } from '../components/Feedback';
 import { IconTile, type IconName } from '../components/Icon';
 import { Panel } from '../components/Panel';
-import { showErrorNotification, useApiMutation } from '../hooks/useApi';
+import { showErrorSnackbar } from '../components/snackbar';
+import { useApiMutation } from '../hooks/useApi';
 import { formatCount, formatTimestamp } from '../lib/format';
 import { http } from '../lib/http';
 
@@ -54,7 +55,7 @@ function NoticeStatus({ notice, isParcelReady }: { notice: Notice; isParcelReady
       {canResend && (
         <SmallButton
           loading={resend.isPending}
-          onClick={() => resend.mutate(undefined, { onError: showErrorNotification })}
+          onClick={() => resend.mutate(undefined, { onError: showErrorSnackbar })}
         >
           Resend
         </SmallButton>

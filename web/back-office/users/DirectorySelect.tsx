@@ -7,7 +7,7 @@ import { SEARCH_DEBOUNCE_MS } from '../components/Filters';
 import { useApiQuery } from '../hooks/useApi';
 import { getErrorText } from '../lib/errorText';
 
-const MAX_OPTION_COUNT = 6;
+const MAX_OPTION_COUNT = 20;
 
 interface DirectoryEntry {
   id: string;
@@ -69,7 +69,7 @@ export function DirectorySelect({ label, apiPath, value, error, onChange }: Dire
           value={searchText}
           onChange={(event) => setSearchText(event.currentTarget.value)}
         />
-        <Combobox.Options aria-label="Matches">
+        <Combobox.Options aria-label="Matches" mah={190} style={{ overflowY: 'auto' }}>
           {query.data?.items.map(({ id, name, address, city }) => (
             <Combobox.Option key={id} value={id}>
               <TitleCell title={name} subtitle={address && `${address}, ${city}`} />

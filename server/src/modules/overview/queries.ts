@@ -45,17 +45,22 @@ export function selectFullestPoints(db: Executor, limit: number): Promise<PointS
     .from(lockers)
     .groupBy(lockers.pointId)
     .as('capacity');
-  const { id, name, address, city, active } = points;
-  const { occupiedCount } = occupancy;
-  const { lockerCount } = capacity;
-  return db
-    .select({ id, name, address, city, active, occupiedCount, lockerCount })
-    .from(points)
-    .innerJoin(occupancy, eq(occupancy.pointId, id))
-    .innerJoin(capacity, eq(capacity.pointId, id))
+  const { pointId, occupiedCount } = occupancy;
+  const occupiedShare = sql`${occupiedCount}::float / ${capacity.lockerCount}`.as('occupied_share');
+  const fullest = db
+    .select({ pointId, occupiedCount, lockerCount: capacity.lockerCount, occupiedShare })
+    .from(occupancy)
+    .innerJoin(capacity, eq(capacity.pointId, pointId))
     .where(gt(occupiedCount, 0))
-    .orderBy(desc(sql`${occupiedCount}::float / ${lockerCount}`), desc(occupiedCount), id)
-    .limit(limit);
+    .orderBy(desc(occupiedShare), pointId)
+    .limit(limit)
+    .as('fullest');
+  const { id, name, address, city, active } = points;
+  return db
+    .select({ id, name, address, city, active, occupiedCount: fullest.occupiedCount, lockerCount: fullest.lockerCount })
+    .from(fullest)
+    .innerJoin(points, eq(id, fullest.pointId))
+    .orderBy(desc(fullest.occupiedShare), id);
 }
 
 // Each statement below replaces the rows that it sees with their sums. Readers see all of that change or none

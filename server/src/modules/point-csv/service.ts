@@ -2,7 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import {
   createPointRowParser,
   CsvError,
-  formatPointCsv,
+  formatPointCsvHeader,
+  formatPointCsvRows,
   readPointTable,
   splitIntoBatches,
   type ImportedPoint,
@@ -23,16 +24,22 @@ interface ParsedFile {
   errors: RowError[];
 }
 
-const ROWS_PER_BATCH = 250;
+const ROWS_PER_BATCH = 500;
+
+/** Lets other requests run between batches. */
+async function* iterateBatches<Row>(rows: Row[]): AsyncGenerator<Row[]> {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_BATCH)) {
+    await setImmediate();
+    yield batch;
+  }
+}
 
 async function parseFile(file: ArrayBuffer, query: PointImportQuery): Promise<ParsedFile> {
   const table = readPointTable(file, query);
   const parseRow = createPointRowParser(table.headers, query);
   const parsedFile: ParsedFile = { points: [], errors: [] };
-  for (const rows of splitIntoBatches(table.rows, ROWS_PER_BATCH)) {
-    // Lets other requests run between batches.
-    await setImmediate();
-    for (const row of rows) {
+  for await (const batch of iterateBatches(table.rows)) {
+    for (const row of batch) {
       const { point, error } = parseRow(row);
       if (point) {
         parsedFile.points.push(point);
@@ -45,17 +52,25 @@ async function parseFile(file: ArrayBuffer, query: PointImportQuery): Promise<Pa
 }
 
 function getIdentityKey({ name, address, city }: PointIdentity): string {
-  return [name, address, city].join('\0').normalize().toLowerCase();
+  return [name, address, city].join('\0').normalize().replace(/\s+/g, ' ').toLowerCase();
 }
 
 async function filterNewPoints(db: Executor, points: ImportedPoint[]): Promise<ImportedPoint[]> {
-  const knownKeys = new Set((await selectPointIdentities(db)).map(getIdentityKey));
-  return points.filter((point) => {
-    const key = getIdentityKey(point);
-    const isNew = !knownKeys.has(key);
-    knownKeys.add(key);
-    return isNew;
-  });
+  const knownKeys = new Set<string>();
+  for await (const batch of iterateBatches(await selectPointIdentities(db))) {
+    batch.forEach((point) => knownKeys.add(getIdentityKey(point)));
+  }
+  const newPoints: ImportedPoint[] = [];
+  for await (const batch of iterateBatches(points)) {
+    for (const point of batch) {
+      const key = getIdentityKey(point);
+      if (!knownKeys.has(key)) {
+        knownKeys.add(key);
+        newPoints.push(point);
+      }
+    }
+  }
+  return newPoints;
 }
 
 function createNewPoints(
@@ -94,5 +109,9 @@ export async function importPoints(
 }
 
 export async function exportPoints(deps: Dependencies): Promise<string> {
-  return formatPointCsv(await listAllPoints(deps));
+  let text = formatPointCsvHeader();
+  for await (const batch of iterateBatches(await listAllPoints(deps))) {
+    text += formatPointCsvRows(batch);
+  }
+  return text;
 }

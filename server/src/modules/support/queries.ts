@@ -2,7 +2,6 @@ import { addFullDays, normalizeContact, PICKUP_WINDOW_DAYS } from '@cornerpost/c
 import {
   FAILED_NOTICE_ALERT_DAYS,
   type HandoverRecord,
-  type ShipmentAlert,
   type ShipmentRecord,
   type ShipmentSearchQuery,
   type ShipmentSummary,

@@ -18,7 +18,12 @@ supportRoutes.openapi(
     operationId: 'searchShipments',
     summary: 'Search the shipments of all merchants',
     request: { query: shipmentSearchQuerySchema },
-    responses: { 200: describeJsonResponse(shipmentSummaryPageSchema, 'A page of shipments, newest first.') },
+    responses: {
+      200: describeJsonResponse(
+        shipmentSummaryPageSchema,
+        'A page of shipments, newest first; with return_due, oldest first.',
+      ),
+    },
   }),
   async (c) => c.json(await searchShipments(c.var.deps, c.req.valid('query')), 200),
 );

@@ -20,14 +20,22 @@ import { generatePickupSecrets } from '../pickup-codes/service';
 import { replaceRecipientContacts } from '../recipients/service';
 import { createStatusError, lockShipmentById } from '../transitions/service';
 import {
-  countAlerts,
+  countFailedNotices,
+  countReturnsDue,
+  selectFailedNoticePage,
   selectHandover,
+  selectNewestPage,
   selectRecord,
-  selectSummaryPage,
+  selectReturnDuePage,
   selectTimeline,
   updatePickupSecrets,
   type SummaryRow,
 } from './queries';
+
+const QUERIES_BY_ALERT = {
+  return_due: { selectPage: selectReturnDuePage, countRows: countReturnsDue },
+  notice_failed: { selectPage: selectFailedNoticePage, countRows: countFailedNotices },
+};
 
 function serializeTimes({ createdAt, readyAt }: SummaryRow): Pick<ShipmentSummary, 'createdAt' | 'readyAt'> {
   return { createdAt: createdAt.toISOString(), readyAt: readyAt && readyAt.toISOString() };
@@ -37,16 +45,17 @@ export async function searchShipments(
   { db, clock }: Dependencies,
   query: ShipmentSearchQuery,
 ): Promise<Page<ShipmentSummary>> {
-  const summaries = (await selectSummaryPage(db, query, clock.now())).map((row) => ({
+  const selectPage = query.alert ? QUERIES_BY_ALERT[query.alert].selectPage : selectNewestPage;
+  const summaries = (await selectPage(db, query, clock.now())).map((row) => ({
     ...row,
     ...serializeTimes(row),
   }));
   return createPage(summaries, query.limit);
 }
 
-/** Counts the shipments with `alert` and returns the newest `limit` of them. */
+/** Counts the shipments with `alert` and returns the first `limit` of them. */
 export async function sampleAlerts(deps: Dependencies, alert: ShipmentAlert, limit: number): Promise<ShipmentSample> {
-  const totalCount = await countAlerts(deps.db, alert, deps.clock.now());
+  const totalCount = await QUERIES_BY_ALERT[alert].countRows(deps.db, deps.clock.now());
   const { items } = await searchShipments(deps, { alert, limit });
   return { totalCount, items };
 }

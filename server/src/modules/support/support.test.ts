@@ -31,6 +31,17 @@ describe('search', () => {
     expect(await searchShipmentIds({ search: trackingNo.toLowerCase() })).toEqual([id]);
   });
 
+  test('names the merchant and the point of each result', async () => {
+    await server.createShipment({
+      merchant: await server.signInMerchant({ name: 'Vinos Rioja' }),
+      point: await server.createPoint({ name: 'Bazar Sol', city: 'Vigo' }),
+    });
+
+    const { body } = await admin.get('/admin/shipments?limit=1');
+
+    expect(body.items).toMatchObject([{ merchantName: 'Vinos Rioja', pointName: 'Bazar Sol', pointCity: 'Vigo' }]);
+  });
+
   test('pages through all merchants, newest first', async () => {
     const olderShipment = await server.createShipment();
     const newerShipment = await server.createShipment();
@@ -46,6 +57,36 @@ describe('search', () => {
     await server.createStoredParcel();
 
     expect(await searchShipmentIds({ merchantId: merchant.user.merchantId, status: 'ready' })).toEqual([shipment.id]);
+  });
+});
+
+describe('alerts', () => {
+  /** Creates two parcels, a minute apart, whose notices fail and which then stay uncollected for 15 days. */
+  async function createUnreachedParcels() {
+    const merchant = await server.signInMerchant();
+    const recipientEmail = generateEmail();
+    server.smtpServer.rejectRecipient(recipientEmail, 550);
+    for (const orderRef of ['older', 'newer']) {
+      await server.createStoredParcel({ merchant, recipientEmail, orderRef });
+      await server.runDueJobs();
+      server.clock.advance({ minutes: 1 });
+    }
+    server.clock.advance({ days: 15 });
+    return merchant.user.merchantId;
+  }
+
+  test.each([
+    ['return_due', 'older', 'newer'],
+    ['notice_failed', 'newer', 'older'],
+  ])('pages through %s from the %s parcel to the %s one', async (alert, firstOrderRef, secondOrderRef) => {
+    const path = `/admin/shipments?alert=${alert}&limit=1&merchantId=${await createUnreachedParcels()}`;
+    const laterAdmin = await server.signInAdmin();
+
+    const { body: firstPage } = await laterAdmin.get(path);
+    const { body: secondPage } = await laterAdmin.get(`${path}&cursor=${firstPage.nextCursor}`);
+
+    expect(firstPage.items).toMatchObject([{ orderRef: firstOrderRef }]);
+    expect(secondPage).toMatchObject({ items: [{ orderRef: secondOrderRef }], nextCursor: null });
   });
 });
 
