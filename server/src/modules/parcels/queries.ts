@@ -12,7 +12,9 @@ export interface ParcelRow extends Omit<Parcel, 'readyAt' | 'pickupDeadline'> {
 
 export interface CodeState {
   status: ShipmentStatus;
+  pointId: string;
   pickupNonce: Buffer | null;
+  pickupCodeHash: Buffer | null;
   codeVersion: number;
   isRetrieved: boolean;
 }
@@ -60,7 +62,9 @@ const selectCodeStateStatement = prepareStatement('select_code_state', (db) =>
   db
     .select({
       status: shipments.status,
+      pointId: shipments.pointId,
       pickupNonce: shipments.pickupNonce,
+      pickupCodeHash: shipments.pickupCodeHash,
       codeVersion: shipments.codeVersion,
       isRetrieved: isNotNull(codeRetrievals.sessionId).mapWith(Boolean),
     })

@@ -8,7 +8,7 @@ import {
 import type { SessionCaller } from '../../callers';
 import type { Dependencies } from '../../dependencies';
 import { DomainError, requireFound } from '../../errors';
-import { derivePickupCode } from '../pickup-codes/service';
+import { deriveVerifiedPickupCode } from '../pickup-codes/service';
 import { createStatusError } from '../transitions/service';
 import { encryptPickupCode } from './codeEncryption';
 import {
@@ -55,11 +55,11 @@ export async function retrievePickupCode(
   parcelId: string,
   publicKey: string,
 ): Promise<EncryptedCode> {
-  const { isRetrieved, pickupNonce } = await getReadyCodeState(deps, session, parcelId);
+  const { isRetrieved, pickupNonce, pointId, pickupCodeHash } = await getReadyCodeState(deps, session, parcelId);
   if (isRetrieved) {
     throw new DomainError('code_already_retrieved', `This session has acknowledged the code of parcel ${parcelId}`);
   }
-  return encryptPickupCode(derivePickupCode(deps.config.keys, pickupNonce), publicKey);
+  return encryptPickupCode(deriveVerifiedPickupCode(deps.config.keys, pickupNonce, pointId, pickupCodeHash), publicKey);
 }
 
 export async function acknowledgePickupCode(

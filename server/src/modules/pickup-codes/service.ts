@@ -12,6 +12,9 @@ export interface PickupSecrets {
   pickupTokenHash: Buffer;
 }
 
+/** A class of its own, because the log shows an error's type and not its message. */
+class SecretKeyMismatchError extends Error {}
+
 export function derivePickupCode(keys: Keys, pickupNonce: Buffer): string {
   // Reducing 64 bits modulo 10^6 has a negligible bias.
   const digits = computeHmac(keys.pickupCode, pickupNonce).readBigUInt64BE() % BigInt(10 ** CODE_LENGTH);
@@ -25,6 +28,20 @@ export function derivePickupToken(keys: Keys, pickupNonce: Buffer): string {
 
 export function hashPickupCode(keys: Keys, pointId: string, code: string): Buffer {
   return computeHmac(keys.pickupCodeHash, `${pointId}:${code}`);
+}
+
+/** Derives the code to show. Under another SECRET_KEY it would be a wrong one, which the app would cache for good. */
+export function deriveVerifiedPickupCode(
+  keys: Keys,
+  pickupNonce: Buffer,
+  pointId: string,
+  pickupCodeHash: Buffer | null,
+): string {
+  const code = derivePickupCode(keys, pickupNonce);
+  if (!pickupCodeHash?.equals(hashPickupCode(keys, pointId, code))) {
+    throw new SecretKeyMismatchError('pickupCodeHash was stored under another SECRET_KEY');
+  }
+  return code;
 }
 
 /** If the point already has this code, a unique index refuses it and `runTransaction` starts again. */

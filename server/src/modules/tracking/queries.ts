@@ -11,12 +11,18 @@ export interface TrackingRow extends Pick<
 > {
   readyAt: Date | null;
   pickupNonce: Buffer | null;
+  pickupCodeHash: Buffer | null;
 }
 
 function prepareTrackingStatement(name: string, condition: SQL): Statement<TrackingRow[]> {
   return prepareStatement(name, (db) =>
     db
-      .select({ ...parcelSelection, events: eventsSelection, pickupNonce: shipments.pickupNonce })
+      .select({
+        ...parcelSelection,
+        events: eventsSelection,
+        pickupNonce: shipments.pickupNonce,
+        pickupCodeHash: shipments.pickupCodeHash,
+      })
       .from(shipments)
       .innerJoin(merchants, eq(merchants.id, shipments.merchantId))
       .innerJoin(points, eq(points.id, shipments.pointId))

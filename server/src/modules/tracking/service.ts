@@ -2,11 +2,11 @@ import { getPickupDeadline } from '@cornerpost/contracts';
 import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
 import { hashToken } from '../../secrets';
-import { derivePickupCode } from '../pickup-codes/service';
+import { deriveVerifiedPickupCode } from '../pickup-codes/service';
 import { selectByPickupTokenHash, selectByShareToken, type TrackingRow } from './queries';
 
 /** All that the holder of a tracking link may see. */
-export type Tracking = Omit<TrackingRow, 'requireId' | 'readyAt' | 'pickupNonce'>;
+export type Tracking = Omit<TrackingRow, 'requireId' | 'readyAt' | 'pickupNonce' | 'pickupCodeHash'>;
 
 export interface Pickup {
   code: string;
@@ -31,7 +31,11 @@ export async function getPickupState(
   const { pickupNonce, readyAt, requireId } = row;
   const pickup =
     pickupNonce && readyAt
-      ? { code: derivePickupCode(config.keys, pickupNonce), requireId, deadline: getPickupDeadline(readyAt) }
+      ? {
+          code: deriveVerifiedPickupCode(config.keys, pickupNonce, row.point.id, row.pickupCodeHash),
+          requireId,
+          deadline: getPickupDeadline(readyAt),
+        }
       : null;
   return { tracking: toTracking(row), pickup };
 }
