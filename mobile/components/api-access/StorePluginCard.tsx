@@ -7,7 +7,7 @@ import { COLORS, SPACING } from '@/constants/design';
 const SETUP_STEPS = [
   'Install the Cornerpost plugin in your Medusa v2 store.',
   'Create an API key above and give it to the plugin.',
-  'Add your store’s webhook address above, and give the plugin its signing secret.',
+  'Add an endpoint above: your Medusa address plus /hooks/cornerpost. Give the plugin its signing secret.',
   'Add a Cornerpost shipping option, and put the map in your checkout.',
 ];
 

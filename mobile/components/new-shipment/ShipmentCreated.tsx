@@ -37,12 +37,6 @@ function NextActions({ shipment, onCreateAnother }: ShipmentCreatedProps): React
   return (
     <BottomActionBar banner={<ErrorBanner error={printing.error} onRetry={printing.retry} />}>
       <View style={styles.actions}>
-        <Button
-          label="Print label"
-          icon="print"
-          isPending={printing.isPending}
-          onPress={() => printing.submit(shipment.trackingNo)}
-        />
         <ButtonRow>
           <Button
             label="Share tracking"
@@ -52,6 +46,13 @@ function NextActions({ shipment, onCreateAnother }: ShipmentCreatedProps): React
           />
           <Button label="Create another" variant={variant} size="medium" onPress={onCreateAnother} />
         </ButtonRow>
+        {/* In the position of "Create shipment", so that a double tap cannot dismiss the summary. */}
+        <Button
+          label="Print label"
+          icon="print"
+          isPending={printing.isPending}
+          onPress={() => printing.submit(shipment.trackingNo)}
+        />
       </View>
     </BottomActionBar>
   );

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openTab, pressButton, server, startApp, typeText } from './harness';
+import { openTab, pressButton, server, startApp, typeText } from '../harness';
 
 const DEFAULT_FORM_TEXT = {
   'Recipient name': 'Marta García',
