@@ -9,10 +9,9 @@ export async function startSmtpServer() {
   let server;
   let port = 0;
 
-  async function recordEmail(stream, session, callback) {
+  async function recordEmail(stream, session) {
     const { subject, text, html, headers } = await simpleParser(stream);
     emails.push({ to: session.envelope.rcptTo.map(({ address }) => address).join(), subject, text, html, headers });
-    callback();
   }
 
   async function start() {
@@ -21,7 +20,7 @@ export async function startSmtpServer() {
       disableReverseLookup: true,
       closeTimeout: 1,
       onRcptTo: ({ address }, _session, callback) => callback(rejectionByAddress.get(address)),
-      onData: recordEmail,
+      onData: (stream, session, callback) => recordEmail(stream, session).then(callback, callback),
     });
     // A client that drops its connection is not a failure of the test.
     server.on('error', () => {});
