@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { CameraView, Camera as ExpoCamera } from 'expo-camera';
-import { createRef } from 'react';
+import { createRef, Profiler } from 'react';
 import { deviceCamera } from './deviceCamera';
 import { encodeIdPhoto } from '@/lib/device/encodeIdPhoto';
 
@@ -45,6 +45,19 @@ test('the scanner passes its barcode types and torch to the camera', () => {
     barcodeScannerSettings: { barcodeTypes: ['code128', 'qr'] },
     enableTorch: true,
   });
+});
+
+test('the native camera is created one commit after its component mounts', () => {
+  const renderCamera = jest.spyOn(CameraView.prototype, 'render');
+  const renderCountsByCommit = [];
+
+  render(
+    <Profiler id="scanner" onRender={() => renderCountsByCommit.push(renderCamera.mock.calls.length)}>
+      <Scanner barcodeTypes={['qr']} />
+    </Profiler>,
+  );
+
+  expect(renderCountsByCommit).toEqual([0, 1]);
 });
 
 test('the scanner reports the text of a native barcode event', () => {

@@ -1,5 +1,5 @@
 import { CameraView, Camera as ExpoCamera } from 'expo-camera';
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef, type ComponentPropsWithRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Camera, IdCameraProps, ScannerProps } from '@/lib/device/camera';
 import { encodeIdPhoto } from '@/lib/device/encodeIdPhoto';
@@ -12,9 +12,18 @@ async function checkPermission({ canPrompt }: { canPrompt: boolean }): Promise<b
   return granted;
 }
 
+/**
+ * Mounts the camera one commit late. Android creates a native view during the render, before the commit destroys the
+ * camera that it replaces, and that destruction unbinds every camera: the new preview would stay black.
+ */
+function DeferredCameraView(props: ComponentPropsWithRef<typeof CameraView>): ReactElement | null {
+  const isCommitted = useDeferredValue(true, false);
+  return isCommitted ? <CameraView {...props} /> : null;
+}
+
 function Scanner({ barcodeTypes, isTorchOn, onScan, onReady, onError }: ScannerProps): ReactElement {
   return (
-    <CameraView
+    <DeferredCameraView
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={{ barcodeTypes }}
       enableTorch={isTorchOn}
@@ -40,7 +49,7 @@ function IdCamera({ ref, isTorchOn, onReady, onError }: IdCameraProps): ReactEle
   }));
 
   return (
-    <CameraView
+    <DeferredCameraView
       ref={cameraViewRef}
       style={StyleSheet.absoluteFill}
       enableTorch={isTorchOn}
