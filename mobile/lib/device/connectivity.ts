@@ -6,6 +6,8 @@ export interface Connectivity {
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
+const OFFLINE_POLL_INTERVAL_MS = 2000;
+
 // Android reports isConnected false for transports that it cannot name, so only the type NONE counts as offline.
 function hasNetwork(state: NetworkState): boolean {
   return state.type !== NetworkStateType.NONE;
@@ -14,31 +16,44 @@ function hasNetwork(state: NetworkState): boolean {
 export const connectivity: Connectivity = {
   subscribe(listener) {
     let eventCount = 0;
+    let isOnline = true;
 
-    async function reportCurrentState(): Promise<void> {
+    function reportState(isNowOnline: boolean): void {
+      isOnline = isNowOnline;
+      listener(isOnline);
+    }
+
+    async function readState(): Promise<void> {
       const eventCountBeforeRead = eventCount;
-      const isOnline = await getNetworkStateAsync().then(hasNetwork, () => true);
-      // On iOS a read can time out after 5 s and report no network; an event received meanwhile is more recent.
+      const isNowOnline = await getNetworkStateAsync().then(hasNetwork, () => true);
+      // An event received during the read is more recent.
       if (eventCount === eventCountBeforeRead) {
-        listener(isOnline);
+        reportState(isNowOnline);
       }
     }
 
     const networkSubscription = addNetworkStateListener((state) => {
       eventCount += 1;
-      listener(hasNetwork(state));
+      reportState(hasNetwork(state));
     });
     // A suspended app receives no network events.
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
-        void reportCurrentState();
+        void readState();
       }
     });
-    void reportCurrentState();
+    // Offline blocks every request, and no event corrects a wrong NONE, such as that of an iOS read that timed out.
+    const pollTimer = setInterval(() => {
+      if (!isOnline) {
+        void readState();
+      }
+    }, OFFLINE_POLL_INTERVAL_MS);
+    void readState();
 
     return () => {
       networkSubscription.remove();
       appStateSubscription.remove();
+      clearInterval(pollTimer);
     };
   },
 };

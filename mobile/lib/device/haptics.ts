@@ -1,4 +1,12 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 import { attemptNativeCall } from './attempt';
 
 export interface Haptics {
@@ -7,8 +15,15 @@ export interface Haptics {
   playError: () => void;
 }
 
+// On Android, impactAsync plays a vibration pattern instead of the system's touch feedback.
+function playTouchFeedback(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
+
 export const haptics: Haptics = {
-  playTap: () => void attemptNativeCall(impactAsync(ImpactFeedbackStyle.Light)),
+  playTap: () => void attemptNativeCall(playTouchFeedback()),
   playSuccess: () => void attemptNativeCall(notificationAsync(NotificationFeedbackType.Success)),
   playError: () => void attemptNativeCall(notificationAsync(NotificationFeedbackType.Error)),
 };

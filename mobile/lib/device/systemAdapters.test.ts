@@ -1,7 +1,7 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import * as Brightness from 'expo-brightness';
 import { setStringAsync } from 'expo-clipboard';
-import { impactAsync } from 'expo-haptics';
+import { impactAsync, notificationAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
@@ -25,6 +25,9 @@ beforeEach(() => {
 });
 
 describe('connectivity', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   function recordStates() {
     addNetworkStateListener.mockReturnValue({ remove: jest.fn() });
     const states = [];
@@ -74,6 +77,15 @@ describe('connectivity', () => {
 
     AppState.addEventListener.mock.lastCall[1]('active');
     await flushPromises();
+
+    expect(states).toEqual([false, true]);
+  });
+
+  test('corrects a wrong offline reading without an event', async () => {
+    getNetworkStateAsync.mockResolvedValueOnce({ type: 'NONE' }).mockResolvedValue({ type: 'WIFI' });
+    const states = recordStates();
+
+    await jest.advanceTimersByTimeAsync(60_000);
 
     expect(states).toEqual([false, true]);
   });
@@ -167,9 +179,17 @@ test('the clipboard reports that its service is unavailable', async () => {
 test('haptics handle the rejection of a device that cannot vibrate', async () => {
   const rejection = Promise.reject(new Error('No vibrator'));
   const attachHandlers = jest.spyOn(rejection, 'then');
-  impactAsync.mockReturnValue(rejection);
+  notificationAsync.mockReturnValue(rejection);
+
+  haptics.playError();
+
+  await expect(attachHandlers.mock.results[0].value).resolves.toBe(false);
+});
+
+test('a tap plays the touch feedback of the platform', () => {
+  const playFeedback = Platform.select({ ios: impactAsync, android: performAndroidHapticsAsync }).mockResolvedValue();
 
   haptics.playTap();
 
-  await expect(attachHandlers.mock.results[0].value).resolves.toBe(false);
+  expect(playFeedback).toHaveBeenCalledWith(Platform.select({ ios: 'light', android: 'virtual-key' }));
 });
