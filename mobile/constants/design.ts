@@ -32,7 +32,7 @@ export const COLORS = {
 } as const;
 
 /** `stack` is the gap between the blocks of a screen, and `screen` is its side margin. */
-export const SPACING = { xs: 4, sm: 8, stack: 12, md: 16, screen: 20, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACING = { xs: 4, sm: 8, stack: 12, md: 16, screen: 20, lg: 24, xl: 32 } as const;
 
 export const RADII = {
   control: 12,
@@ -46,6 +46,9 @@ export const RADII = {
 } as const;
 
 export const MIN_TARGET_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
+/** The window width, divided by the font scale, below which a word no longer fits between an icon and a control. */
+export const MIN_ROW_LAYOUT_WIDTH = 250;
 
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.extraBold, fontSize: 46, lineHeight: 54 },

@@ -10,7 +10,7 @@ export function SignInFootnote(): ReactElement {
   return (
     <View style={styles.footnote}>
       <AppText variant="caption" color={COLORS.mutedText} align="center">
-        {`We send a ${CODE_LENGTH}-digit code by WhatsApp or e\u2011mail. No\u00A0password, no ads.`}
+        {`We send a ${CODE_LENGTH}-digit code by WhatsApp or e\u2011mail.\nNo password, no ads.`}
       </AppText>
       <Button variant="text" label="Privacy" onPress={() => openServerPage('/privacy')} />
     </View>

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ViewfinderOverlay, type ViewfinderHint } from './ViewfinderOverlay';
-import { Banner } from '@/components/core';
+import { Banner, LimitedFontScale } from '@/components/core';
 import { COLORS, RADII } from '@/constants/design';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
@@ -55,7 +55,9 @@ export function Viewfinder({
     <View style={[styles.viewfinder, { minHeight: height }]}>
       {isCameraMounted &&
         renderCamera({ isTorchOn, onReady: () => onRunningChange(true), onError: () => setHasFailed(true) })}
-      <ViewfinderOverlay hint={hint} />
+      <LimitedFontScale>
+        <ViewfinderOverlay hint={hint} />
+      </LimitedFontScale>
     </View>
   );
 }

@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { MaxFontScaleContext } from './LimitedFontScale';
 import { COLORS, TEXT_STYLES } from '@/constants/design';
 
 type TextVariant = keyof typeof TEXT_STYLES;
 
-const DEFAULT_MAX_FONT_SCALE = 2;
 // Text that is already large grows less, as the system's own titles do.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.1, title: 1.3, heading: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  title: 1.3,
+  heading: 1.5,
+  cardTitle: 1.7,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -15,9 +20,10 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color, align, style, ...textProps }: AppTextProps): ReactElement {
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALES[variant] ?? Infinity, maxFontScale)}
       style={[styles.text, TEXT_STYLES[variant], color !== undefined && { color }, { textAlign: align }, style]}
       {...textProps}
     />

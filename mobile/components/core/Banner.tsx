@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 import { COLORS, getTint, RADII, SPACING } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface BannerProps {
   title: string;
@@ -23,11 +24,12 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(title);
 
   return (
     <View role="alert" style={[styles.banner, getTint(color)]}>
-      <Icon name={icon} size={22} color={color} />
+      {!isTextLarge && <Icon name={icon} size={22} color={color} />}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={color}>
           {title}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LimitedFontScale } from './LimitedFontScale';
 import { Touchable } from './Touchable';
 import { COLORS, getTint, RADII, SPACING } from '@/constants/design';
 
@@ -72,7 +73,11 @@ export function Chips<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 export function Segments<Value>(props: ChoiceProps<Value>): ReactElement {
-  return <RadioGroup {...props} style={styles.segments} optionStyle={styles.segment} />;
+  return (
+    <LimitedFontScale>
+      <RadioGroup {...props} style={styles.segments} optionStyle={styles.segment} />
+    </LimitedFontScale>
+  );
 }
 
 /** Large options, each with an icon. */

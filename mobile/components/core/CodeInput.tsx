@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
   boxes: { flexDirection: 'row', gap: SPACING.sm },
   box: { flex: 1, justifyContent: 'center', minHeight: 58, paddingLeft: 0 },
   // iOS delivers no touches below an opacity of 0.01, and caretHidden would remove Android's paste menu.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+  // The text is tiny so that a tap on any box puts the caret after the last digit.
+  input: { position: 'absolute', inset: 0, padding: 0, fontSize: 1, opacity: 0.02, color: 'transparent' },
 });

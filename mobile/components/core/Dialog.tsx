@@ -6,8 +6,10 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { LimitedFontScale } from './LimitedFontScale';
 import { ScreenScrollView } from './ScreenScrollView';
 import { COLORS, RADII, SPACING } from '@/constants/design';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface DialogProps {
   isVisible: boolean;
@@ -20,7 +22,6 @@ interface DialogProps {
   onCancel: () => void;
   isDestructive?: boolean;
   isPending?: boolean;
-  isConfirmDisabled?: boolean;
   /** Fields or a banner, below the message. */
   children?: ReactNode;
 }
@@ -36,10 +37,10 @@ export function Dialog({
   onCancel,
   isDestructive,
   isPending,
-  isConfirmDisabled,
   children,
 }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
 
   function handleRequestClose(): void {
     if (!isPending) {
@@ -61,7 +62,9 @@ export function Dialog({
           <View onAccessibilityEscape={handleRequestClose} style={styles.card}>
             <ScreenScrollView style={styles.content}>
               <View style={styles.heading}>
-                <IconTile icon={icon} size={52} color={isDestructive ? COLORS.dangerText : COLORS.selection} />
+                {!isTextLarge && (
+                  <IconTile icon={icon} size={52} color={isDestructive ? COLORS.dangerText : COLORS.selection} />
+                )}
                 <AppText role="heading" variant="heading" align="center">
                   {title}
                 </AppText>
@@ -74,25 +77,26 @@ export function Dialog({
               {children}
             </ScreenScrollView>
             <View style={styles.buttons}>
-              <ButtonRow>
-                <Button
-                  label={cancelLabel}
-                  variant="secondary"
-                  size="medium"
-                  isDisabled={isPending}
-                  onPress={onCancel}
-                  style={styles.button}
-                />
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? 'danger' : 'primary'}
-                  size="medium"
-                  isPending={isPending}
-                  isDisabled={isConfirmDisabled}
-                  onPress={onConfirm}
-                  style={styles.button}
-                />
-              </ButtonRow>
+              <LimitedFontScale>
+                <ButtonRow>
+                  <Button
+                    label={cancelLabel}
+                    variant="secondary"
+                    size="medium"
+                    isDisabled={isPending}
+                    onPress={onCancel}
+                    style={styles.button}
+                  />
+                  <Button
+                    label={confirmLabel}
+                    variant={isDestructive ? 'danger' : 'primary'}
+                    size="medium"
+                    isPending={isPending}
+                    onPress={onConfirm}
+                    style={styles.button}
+                  />
+                </ButtonRow>
+              </LimitedFontScale>
             </View>
           </View>
         </KeyboardAvoidingView>

@@ -26,7 +26,7 @@ export function Header({ title, subtitle, action, hasBackButton }: HeaderProps):
     <View style={[styles.header, hasBackButton && styles.detailHeader]}>
       {hasBackButton && <IconButton icon="chevron-left" label="Back" onPress={goBack} />}
       <View style={styles.text}>
-        <AppText role="heading" variant={hasBackButton ? 'heading' : 'title'} numberOfLines={1}>
+        <AppText role="heading" variant={hasBackButton ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -5,6 +5,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { COLORS, SPACING } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface RowProps {
   title: ReactNode;
@@ -33,21 +34,39 @@ export function Row({
   children,
 }: RowProps): ReactElement {
   const isCompact = useIsCompact();
+  const isTextLarge = useIsTextLarge();
+  const hasLineLimits = !showsFullText && !isTextLarge;
+
+  const text = (
+    <>
+      <AppText variant={titleVariant} color={titleColor} numberOfLines={hasLineLimits ? 2 : undefined}>
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText variant="caption" numberOfLines={hasLineLimits ? 3 : undefined}>
+          {subtitle}
+        </AppText>
+      )}
+      {children}
+      {isCompact && Boolean(badge) && <View style={styles.stackedBadge}>{badge}</View>}
+    </>
+  );
+
+  if (isTextLarge && leading) {
+    return (
+      <View>
+        <View style={styles.topLine}>
+          {leading}
+          {trailing}
+        </View>
+        {text}
+      </View>
+    );
+  }
   return (
     <View style={styles.row}>
       {leading}
-      <View style={styles.text}>
-        <AppText variant={titleVariant} color={titleColor} numberOfLines={showsFullText ? undefined : 2}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="caption" numberOfLines={showsFullText ? undefined : 3}>
-            {subtitle}
-          </AppText>
-        )}
-        {children}
-        {isCompact && Boolean(badge) && <View style={styles.stackedBadge}>{badge}</View>}
-      </View>
+      <View style={styles.text}>{text}</View>
       {!isCompact && badge}
       {trailing}
     </View>
@@ -75,6 +94,7 @@ export function CompactRow({ onPress, tintColor, accessibilityLabel, ...rowProps
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.stack },
+  topLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: SPACING.xs },
   text: { flex: 1, gap: 1 },
   stackedBadge: { flexDirection: 'row', marginTop: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './Header';
+import { LimitedFontScale } from './LimitedFontScale';
 import { ScreenScrollView } from './ScreenScrollView';
 import { COLORS, SPACING } from '@/constants/design';
 
@@ -42,14 +43,16 @@ export function Screen({
       {/* Edge-to-edge Android does not resize the window either. No offset is needed, as the parent starts at y = 0. */}
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         {title !== undefined && (
-          <Header title={title} subtitle={subtitle} action={headerAction} hasBackButton={hasBackButton} />
+          <LimitedFontScale>
+            <Header title={title} subtitle={subtitle} action={headerAction} hasBackButton={hasBackButton} />
+          </LimitedFontScale>
         )}
         {isScrollable ? (
           <ScreenScrollView onRefresh={onRefresh}>{children}</ScreenScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
-        {footer}
+        <LimitedFontScale>{footer}</LimitedFontScale>
       </KeyboardAvoidingView>
     </View>
   );

@@ -51,6 +51,8 @@ export function ScreenScrollView({ onRefresh, style, children }: ScreenScrollVie
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      // The number pads of iOS have no key that closes them.
+      keyboardDismissMode="interactive"
       indicatorStyle="white"
       refreshControl={refreshControl}
       style={style}

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@cornerpost/contracts';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { BASE_INPUT_PROPS, inputStyles } from './inputStyles';
@@ -7,12 +7,14 @@ import { Touchable } from './Touchable';
 import { useFieldFocus } from './useFieldFocus';
 import { COLORS, MIN_TARGET_SIZE, RADII } from '@/constants/design';
 
-interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+// The placeholder is the only label, and it cannot wrap.
+const MAX_SEARCH_FONT_SCALE = 1.3;
+
+interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing'> {
   /** Also the label for screen readers. */
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchField(props: SearchFieldProps): ReactElement {
@@ -32,6 +34,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
+        maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
         style={inputStyles.input}
         {...props}
       />

@@ -4,6 +4,7 @@ import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LimitedFontScale } from './LimitedFontScale';
 import { useAnnouncement } from './useAnnouncement';
 import { applyOpacity, COLORS, getTint, RADII, SPACING } from '@/constants/design';
 import { hideSnackbar, useSnackbarStore, type SnackbarMessage } from '@/store/snackbar';
@@ -43,7 +44,13 @@ function Snackbar({ message }: { message: SnackbarMessage }): ReactElement {
 /** Shows the message passed to showSnackbar. The root layout mounts it once. */
 export function SnackbarHost(): ReactElement | null {
   const message = useSnackbarStore((state) => state.message);
-  return message && <Snackbar message={message} />;
+  return (
+    message && (
+      <LimitedFontScale>
+        <Snackbar message={message} />
+      </LimitedFontScale>
+    )
+  );
 }
 
 const styles = StyleSheet.create({

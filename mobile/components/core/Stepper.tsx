@@ -26,10 +26,7 @@ interface StepperProps {
 }
 
 export function Stepper({ steps, currentIndex }: StepperProps): ReactElement {
-  const currentStep = steps[currentIndex];
-  const description = currentStep
-    ? `Step ${currentIndex + 1} of ${steps.length}: ${currentStep.label}`
-    : 'All steps done';
+  const description = `Step ${currentIndex + 1} of ${steps.length}: ${steps[currentIndex]?.label}`;
   return (
     <Card>
       <View accessible aria-label={description} style={styles.steps}>

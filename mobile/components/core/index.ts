@@ -18,6 +18,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { InitialsCircle } from './InitialsCircle';
+export { LimitedFontScale } from './LimitedFontScale';
 export { Logo } from './Logo';
 export { OfflineBanner } from './OfflineBanner';
 export { QueryBoundary, StaleDataBanner } from './QueryBoundary';

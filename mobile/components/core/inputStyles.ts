@@ -1,12 +1,12 @@
 import { StyleSheet, type TextInputProps } from 'react-native';
-import { COLORS, RADII, SPACING, TEXT_STYLES } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALE, RADII, SPACING, TEXT_STYLES } from '@/constants/design';
 
 export const BASE_INPUT_PROPS = {
   keyboardAppearance: 'dark',
   placeholderTextColor: COLORS.mutedText,
   selectionColor: COLORS.action,
   cursorColor: COLORS.selection,
-  maxFontSizeMultiplier: 2,
+  maxFontSizeMultiplier: MAX_FONT_SCALE,
 } satisfies TextInputProps;
 
 export const inputStyles = StyleSheet.create({

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/core';
 import { COLORS, SPACING } from '@/constants/design';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useNow } from '@/hooks/useNow';
 
 /** The hours of the week, with the point's current day emphasised. */
 export function WeeklyHours({ point }: { point: Pick<Point, 'hours' | 'timezone'> }): ReactElement {
   const today = getWeekday(getLocalTime(useNow(), point.timezone));
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.rows}>
       {listHoursRows(point.hours).map(({ weekdays, daysLabel, hoursLabel }) => {
@@ -18,7 +20,7 @@ export function WeeklyHours({ point }: { point: Pick<Point, 'hours' | 'timezone'
               {daysLabel}
             </AppText>
             <AppText variant="control" color={color} align="right" style={styles.hours}>
-              {hoursLabel}
+              {isTextLarge ? hoursLabel.replaceAll(', ', '\n') : hoursLabel}
             </AppText>
           </View>
         );
@@ -29,6 +31,6 @@ export function WeeklyHours({ point }: { point: Pick<Point, 'hours' | 'timezone'
 
 const styles = StyleSheet.create({
   rows: { gap: 6 },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  hours: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  hours: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -31,6 +31,8 @@ export function RoleTabs({ tabs }: { tabs: Tab[] }): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarBadgeStyle: styles.badge,
+        // The badge has a fixed height, which would clip a scaled count.
+        tabBarAllowFontScaling: false,
       }}
     >
       {[...tabs, SETTINGS_TAB].map(({ name, title, icon, badge }) => (

@@ -1,8 +1,14 @@
-import BottomSheet, { type BottomSheetProps } from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps, type BottomSheetProps } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SheetHandle } from './SheetHandle';
 import type { MapLayout } from './useMapLayout';
 import { COLORS, RADII, SPACING } from '@/constants/design';
+
+/** Screen readers announce the library's own background as an adjustable control, although it has no actions. */
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
 
 interface MapSheetProps extends Pick<BottomSheetProps, 'footerComponent'> {
   layout: MapLayout;
@@ -27,8 +33,8 @@ export function MapSheet({ layout, onClose, footerComponent, children }: MapShee
       enablePanDownToClose={onClose !== undefined}
       onClose={onClose}
       footerComponent={footerComponent}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       {children}
     </BottomSheet>
@@ -43,6 +49,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.border,
     backgroundColor: COLORS.sheet,
+    pointerEvents: 'none',
   },
-  handle: { width: 40, height: 4, backgroundColor: COLORS.fieldBorder },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MapSheet } from './MapSheet';
 import { PointDistance } from './PointDistance';
 import type { MapLayout } from './useMapLayout';
-import { IconButton, IconTile, Row } from '@/components/core';
+import { IconButton, IconTile, LimitedFontScale, Row } from '@/components/core';
 import { useAnnouncement } from '@/components/core/useAnnouncement';
 import { OpenStateText, WeeklyHours } from '@/components/hours';
 import { COLORS, SPACING } from '@/constants/design';
@@ -38,7 +38,11 @@ export function PointSheet({
 }: PointSheetProps): ReactElement {
   const isCompact = useIsCompact();
   useAnnouncement(point.name);
-  const footer = <View style={[styles.footer, { paddingBottom: layout.safeBottom + SPACING.stack }]}>{action}</View>;
+  const footer = (
+    <View style={[styles.footer, { paddingBottom: layout.safeBottom + SPACING.stack }]}>
+      <LimitedFontScale>{action}</LimitedFontScale>
+    </View>
+  );
   return (
     <FooterContext value={footer}>
       <MapSheet layout={layout} footerComponent={Footer} onClose={onClose}>

@@ -76,14 +76,14 @@ export function SearchableMap({
         {/* Remounted after a search, the sheet is collapsed again and leaves the result in view. */}
         {!isSearching && children}
       </View>
-      {isSearching && (
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[StyleSheet.absoluteFill, styles.results, { paddingTop: layout.searchBottom }]}
-        >
-          <SearchResults results={results} safeBottom={layout.safeBottom} onSelect={selectResult} />
-        </KeyboardAvoidingView>
-      )}
+      {/* Always mounted, since it ignores a keyboard that opened before it. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        {isSearching && (
+          <View style={[styles.results, { paddingTop: layout.searchBottom }]}>
+            <SearchResults results={results} safeBottom={layout.safeBottom} onSelect={selectResult} />
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </View>
   );
 }
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.row,
     backgroundColor: COLORS.background,
   },
-  results: { backgroundColor: COLORS.background },
+  keyboardArea: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  results: { flex: 1, backgroundColor: COLORS.background },
 });

@@ -25,7 +25,8 @@ export function useMapLayout(sheetKind: keyof typeof SHEET_SIZES, safeBottom = 0
   const [bannerHeight, setBannerHeight] = useState(0);
   const searchBottom = useSafeAreaInsets().top + SEARCH_BAR_HEIGHT;
   const { maxHeight, maxWindowShare } = SHEET_SIZES[sheetKind];
-  const sheetHeight = Math.min(maxHeight, Math.round(useWindowDimensions().height * maxWindowShare));
+  const { height, fontScale } = useWindowDimensions();
+  const sheetHeight = Math.round(Math.min(maxHeight * Math.max(1, fontScale), height * maxWindowShare));
   return {
     searchBottom,
     safeBottom,

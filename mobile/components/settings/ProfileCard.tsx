@@ -19,7 +19,7 @@ export function ProfileCard({ user: { name, email, phone } }: { user: User }): R
         trailing={<Icon name="edit" color={COLORS.mutedText} />}
       >
         {contacts.map((contact) => (
-          <AppText key={contact} variant="caption" numberOfLines={2}>
+          <AppText key={contact} variant="caption">
             {contact}
           </AppText>
         ))}
