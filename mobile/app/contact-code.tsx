@@ -1,7 +1,8 @@
-import { Redirect, router, useNavigation } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/core';
 import { CodeForm } from '@/components/verification';
+import { useFocusedCallback } from '@/hooks/useFocusedCallback';
 import { useSentCode } from '@/store/sentCode';
 import { showSnackbar } from '@/store/snackbar';
 
@@ -9,14 +10,12 @@ import { showSnackbar } from '@/store/snackbar';
 const FLOW_SCREEN_COUNT = 2;
 
 export default function ContactCodeRoute(): ReactElement {
-  const navigation = useNavigation();
+  const closeFlow = useFocusedCallback(() => router.dismiss(FLOW_SCREEN_COUNT));
   const sentCode = useSentCode();
 
   function handleVerified(): void {
     showSnackbar('Contact saved');
-    if (navigation.isFocused()) {
-      router.dismiss(FLOW_SCREEN_COUNT);
-    }
+    closeFlow();
   }
 
   if (!sentCode) {

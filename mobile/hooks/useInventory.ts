@@ -3,9 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { HISTORY_QUERY_KEY } from './useHistory';
 import { useWrite, type Write } from './useWrite';
 import { fetchInventory, reassignLocker, releaseForReturn, resendNotice, verifyCollectorId } from '@/apis/inventory';
-import { getErrorText } from '@/lib/errorText';
 import { getPersistedOptions } from '@/lib/queryStorage';
-import { showSnackbar } from '@/store/snackbar';
+import { showErrorSnackbar, showSnackbar } from '@/store/snackbar';
 
 export const INVENTORY_QUERY_KEY = ['inventory'];
 
@@ -54,9 +53,6 @@ export function useNoticeResend(parcel: InventoryItem): Write {
   return useWrite({
     send: () => resendNotice(parcel.shipmentId),
     onSuccess: () => showSnackbar('The notice is on its way'),
-    onError: (error) => {
-      const { title, message } = getErrorText(error);
-      showSnackbar(`${title}. ${message}`, 'error');
-    },
+    onError: showErrorSnackbar,
   });
 }

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 
-const DEFAULT_INTERVAL_MS = 15_000;
+const TICK_INTERVAL_MS = 15_000;
 
-/** Returns the current time, renewed every `intervalMs`. */
-export function useNow(intervalMs = DEFAULT_INTERVAL_MS): Date {
+export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), intervalMs);
+    const timer = setInterval(() => setNow(new Date()), TICK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [intervalMs]);
+  }, []);
   return now;
 }

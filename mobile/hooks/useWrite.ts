@@ -1,7 +1,8 @@
 import { hashKey, useMutation, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { hasErrorCode } from '@/lib/requestError';
+import { showErrorSnackbar } from '@/store/snackbar';
 
 interface WriteOptions<Input, Result> {
   send: (input: Input, idempotencyKey: string) => Promise<Result>;
@@ -34,6 +35,13 @@ export function useWrite<Input = void, Result = unknown>({
   const lastAttemptRef = useRef<{ inputHash: string; idempotencyKey: string }>(null);
   // mutation.isPending changes one render late, which a double tap can precede.
   const isPendingRef = useRef(false);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const mutation = useMutation({
     mutationFn: async (input: Input) => {
@@ -47,8 +55,14 @@ export function useWrite<Input = void, Result = unknown>({
     },
     onSuccess: (result, input) => onSuccess?.(result, input),
     onError: (error, input) => {
-      if (!hasErrorCode(error, 'session_changed', 'unauthenticated')) {
+      if (hasErrorCode(error, 'session_changed', 'unauthenticated')) {
+        return;
+      }
+      if (isMountedRef.current) {
         onError?.(error, input);
+      } else {
+        // The screen that would have shown the error is closed.
+        showErrorSnackbar(error);
       }
     },
     onSettled: () => {

@@ -66,7 +66,7 @@ const TEXT_BY_CODE: Record<RequestErrorCode, TextPair | ((details: ErrorDetails)
   idempotency_key_reused: UNEXPECTED_ERROR,
   route_too_long: ['Too far to walk', 'Open Directions for other ways to get there.'],
   sign_in_locked: (details) => ['Too many wrong codes', describeRetryAfter(details)],
-  pickup_locked: ['Locked – verify ID', "Too many wrong codes. Check the collector's ID to continue."],
+  pickup_locked: ['Locked – verify ID', 'Too many wrong codes. Check the collector’s ID to continue.'],
   resend_cooldown_active: (details) => ['Just sent', describeRetryAfter(details)],
   rate_limited: (details) => ['Too many requests', describeRetryAfter(details)],
   internal_error: UNEXPECTED_ERROR,
@@ -80,4 +80,10 @@ export function getErrorText(error: unknown): ErrorText {
   const entry = TEXT_BY_CODE[code];
   const [title, message] = typeof entry === 'function' ? entry(details) : entry;
   return { title, message };
+}
+
+/** Formats as "Wrong code. 3 tries left." */
+export function formatErrorText(error: unknown): string {
+  const { title, message } = getErrorText(error);
+  return `${title}. ${message}`;
 }

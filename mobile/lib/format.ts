@@ -35,3 +35,8 @@ export function formatLastUpdated(updatedAt: number, now: Date): string {
 export function formatContact({ kind, value }: Contact): string {
   return kind === 'phone' ? formatPhone(value) : value;
 }
+
+/** Formats as "Marta García · Librería Norte", leaving out empty parts. */
+export function joinDetails(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

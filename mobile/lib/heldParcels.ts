@@ -1,6 +1,4 @@
-import { foldSearchText, normalizeTrackingNo, type Inventory, type InventoryItem } from '@cornerpost/contracts';
-import { formatCount } from './format';
-import { formatRecipientName } from './shipmentText';
+import { foldSearchText, normalizeTrackingNo, type InventoryItem } from '@cornerpost/contracts';
 
 export type InventoryFilter = 'all' | 'isReturnDue' | 'requireId' | 'isLocked';
 
@@ -17,22 +15,4 @@ export function findHeldParcels(parcels: InventoryItem[], search: string, filter
   return parcels
     .filter((parcel) => (filter === 'all' || parcel[filter]) && matchesSearch(parcel, search))
     .sort((a, b) => getRank(a) - getRank(b));
-}
-
-export function formatAge(ageDays: number): string {
-  return ageDays === 0 ? '<1 day' : formatCount(ageDays, 'day');
-}
-
-export function formatFreeLockers({ freeLockers, lockerCount }: Inventory): string {
-  return `${freeLockers.length} of ${formatCount(lockerCount, 'locker')} free`;
-}
-
-/** Formats "MG" as "M. G.". */
-export function formatInitials(initials: string | null): string {
-  return formatRecipientName(initials && Array.from(initials, (letter) => `${letter}.`).join(' '));
-}
-
-/** Formats as "Marta García · Librería Norte", leaving out empty parts. */
-export function joinDetails(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,5 +1,5 @@
 import { createUserStore } from './createUserStore';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 
 export interface SnackbarMessage {
   text: string;
@@ -13,7 +13,7 @@ export function showSnackbar(text: string, tone: SnackbarMessage['tone'] = 'succ
 }
 
 export function showErrorSnackbar(error: unknown): void {
-  showSnackbar(getErrorText(error).title, 'error');
+  showSnackbar(formatErrorText(error), 'error');
 }
 
 export function hideSnackbar(): void {

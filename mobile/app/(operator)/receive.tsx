@@ -3,7 +3,8 @@ import { LockerStep, ScanStep } from '@/components/receive';
 import { useInventory } from '@/hooks/useInventory';
 import { useLabelLookup } from '@/hooks/useReceive';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { formatFreeLockers, joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
+import { formatFreeLockers } from '@/lib/inventoryText';
 
 export default function ReceiveRoute(): ReactElement {
   const { data: inventory, refetch } = useInventory();

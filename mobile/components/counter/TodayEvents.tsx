@@ -4,7 +4,8 @@ import { AppText, CompactRow, Icon, InitialsCircle, SectionLabel } from '@/compo
 import { COLORS } from '@/constants/design';
 import { useDayHistory, useToday } from '@/hooks/useHistory';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import { formatInitials, joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
+import { formatInitials } from '@/lib/inventoryText';
 
 const MAX_ROW_COUNT = 5;
 

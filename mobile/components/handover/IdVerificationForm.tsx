@@ -8,11 +8,13 @@ import { ResendNoticeButton } from './ResendNoticeButton';
 import { AppText, BottomActionBar, Button, Card, ErrorBanner, FormField, Screen } from '@/components/core';
 import { ID_NUMBER_FIELD_PROPS } from '@/components/counter';
 import { COLORS, SPACING } from '@/constants/design';
+import { useFocusedCallback } from '@/hooks/useFocusedCallback';
 import { useIdVerification } from '@/hooks/useInventory';
-import { joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
 
 export function IdVerificationForm({ parcel }: { parcel: InventoryItem }): ReactElement {
-  const verification = useIdVerification(parcel, () => openHandover(parcel.shipmentId));
+  const openCodeEntry = useFocusedCallback(() => openHandover(parcel.shipmentId));
+  const verification = useIdVerification(parcel, openCodeEntry);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(idVerificationSchema),
     defaultValues: { idNumber: '' },

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { HISTORY_ACTIONS } from './historyActions';
 import { AppText, CompactRow, IconButton, InitialsCircle } from '@/components/core';
 import { COLORS } from '@/constants/design';
-import { formatInitials, joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
+import { formatInitials } from '@/lib/inventoryText';
 
 export function HistoryRow({ item, timezone }: { item: HistoryItem; timezone: string }): ReactElement {
   const { trackingNo, handoverId } = item;

@@ -1,6 +1,6 @@
 import type { HistoryItem } from '@cornerpost/contracts';
 import { COLORS } from '@/constants/design';
-import { joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
 
 export const HISTORY_ACTIONS = [
   { type: 'received', label: 'Received', color: COLORS.actionText },

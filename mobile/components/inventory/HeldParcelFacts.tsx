@@ -1,7 +1,7 @@
 import { formatLocalDay, getLocalTime, getPickupDeadline, type InventoryItem } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { Card, SummaryRow } from '@/components/core';
-import { formatAge } from '@/lib/heldParcels';
+import { formatAge } from '@/lib/inventoryText';
 
 function formatPointTime(instant: Date, timezone: string): string {
   return `${formatLocalDay(instant, timezone)}, ${getLocalTime(instant, timezone).time}`;

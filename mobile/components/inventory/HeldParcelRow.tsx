@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, CompactRow, InitialsCircle } from '@/components/core';
 import { COLORS, SPACING } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { formatAge, joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
+import { formatAge } from '@/lib/inventoryText';
 import { formatRecipientName } from '@/lib/shipmentText';
 
 const BADGES = [

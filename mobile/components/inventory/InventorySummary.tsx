@@ -2,7 +2,7 @@ import type { Inventory } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/core';
 import { COLORS } from '@/constants/design';
-import { formatFreeLockers } from '@/lib/heldParcels';
+import { formatFreeLockers } from '@/lib/inventoryText';
 
 /** The subtitle of the Inventory tab. */
 export function InventorySummary({ inventory }: { inventory: Inventory }): ReactElement {

@@ -2,6 +2,7 @@ import { listFittingLockers, type InventoryItem, type Locker } from '@cornerpost
 import { useState, type ReactElement } from 'react';
 import { BottomActionBar, Button, ErrorBanner, goBack, Screen } from '@/components/core';
 import { LockerCard, LockerPicker } from '@/components/counter';
+import { useFocusedCallback } from '@/hooks/useFocusedCallback';
 import { useLockerReassignment } from '@/hooks/useInventory';
 
 interface MoveParcelFormProps {
@@ -10,7 +11,7 @@ interface MoveParcelFormProps {
 }
 
 export function MoveParcelForm({ parcel, freeLockers }: MoveParcelFormProps): ReactElement {
-  const move = useLockerReassignment(parcel, goBack);
+  const move = useLockerReassignment(parcel, useFocusedCallback(goBack));
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const lockers = listFittingLockers(freeLockers, parcel.size);
   const locker = lockers.find(({ id }) => id === selectedId);

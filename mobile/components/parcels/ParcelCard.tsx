@@ -17,7 +17,9 @@ import {
 } from '@/components/core';
 import { OpenStateText } from '@/components/hours';
 import { COLORS, getTint, SPACING } from '@/constants/design';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useNow } from '@/hooks/useNow';
+import { joinDetails } from '@/lib/format';
 import { getLastEventTime } from '@/lib/parcelGroups';
 import { formatDeadline } from '@/lib/parcelText';
 
@@ -35,6 +37,7 @@ function describeParcel({ merchantName, status, point }: Parcel): string {
 
 function ParcelSummary({ parcel: { merchantName, trackingNo, status, point } }: ParcelCardProps): ReactElement {
   const isReady = status === 'ready';
+  const pointIcon = !useIsTextLarge() && <Icon name="storefront" color={isReady ? COLORS.success : COLORS.mutedText} />;
   return (
     <>
       <Row
@@ -44,7 +47,7 @@ function ParcelSummary({ parcel: { merchantName, trackingNo, status, point } }: 
         subtitle={trackingNo}
         badge={<StatusBadge status={status} />}
       />
-      <Row leading={<Icon name="storefront" color={isReady ? COLORS.success : COLORS.mutedText} />} title={point.name}>
+      <Row leading={pointIcon} title={point.name}>
         {isReady && <OpenStateText point={point} />}
       </Row>
     </>
@@ -85,7 +88,7 @@ export function ParcelCard({ parcel }: ParcelCardProps): ReactElement {
       <CompactRow
         leading={<InitialsCircle text={getInitials(parcel.merchantName)} color={COLORS.mutedText} />}
         title={parcel.merchantName}
-        subtitle={`${parcel.point.name} · ${format(getLastEventTime(parcel), 'd\u00A0MMM')}`}
+        subtitle={joinDetails(parcel.point.name, format(getLastEventTime(parcel), 'd\u00A0MMM'))}
         badge={<StatusBadge status={parcel.status} labels={RECIPIENT_STATUS_LABELS} />}
         accessibilityLabel={describeParcel(parcel)}
         onPress={() => openParcel(parcel)}

@@ -3,8 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { Badge, BottomActionBar, Button, Card, ErrorBanner, InitialsCircle, Row, Screen } from '@/components/core';
 import { CancelButton, FlowStepper, LockerPicker } from '@/components/counter';
 import { COLORS } from '@/constants/design';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useReceipt } from '@/hooks/useReceive';
-import { formatInitials, joinDetails } from '@/lib/heldParcels';
+import { joinDetails } from '@/lib/format';
+import { formatInitials } from '@/lib/inventoryText';
 
 interface LockerStepProps {
   subtitle: string | undefined;
@@ -15,6 +17,7 @@ interface LockerStepProps {
 
 export function LockerStep({ subtitle, match, onClose }: LockerStepProps): ReactElement {
   const receipt = useReceipt(match, onClose);
+  const isCompact = useIsCompact();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const locker = receipt.freeLockers.find(({ id }) => id === selectedId) ?? receipt.freeLockers[0];
 
@@ -24,7 +27,7 @@ export function LockerStep({ subtitle, match, onClose }: LockerStepProps): React
       {locker && (
         <Button
           label={`Store in ${locker.label}`}
-          icon="check"
+          icon={isCompact ? undefined : 'check'}
           isPending={receipt.isPending}
           onPress={() => receipt.submit(locker)}
         />

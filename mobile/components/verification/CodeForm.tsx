@@ -4,7 +4,7 @@ import { LockBanner } from './LockBanner';
 import { Button, CodeInput, CompactRow, ErrorBanner, IconTile } from '@/components/core';
 import { COLORS } from '@/constants/design';
 import { useCodeEntry, type VerificationPurpose } from '@/hooks/useVerification';
-import { getErrorText } from '@/lib/errorText';
+import { formatErrorText } from '@/lib/errorText';
 import { formatContact, formatCountdown } from '@/lib/format';
 import { hasErrorCode } from '@/lib/requestError';
 import type { SentCode } from '@/store/sentCode';
@@ -26,7 +26,7 @@ export function CodeForm({ purpose, sentCode, onVerified }: CodeFormProps): Reac
   const isLocked = entry.lockSecondsLeft > 0;
   const isCoolingDown = entry.resendSecondsLeft > 0 && !isLocked;
   const codeError = hasErrorCode(entry.error, 'invalid_sign_in_code', 'sign_in_code_expired')
-    ? getErrorText(entry.error)
+    ? formatErrorText(entry.error)
     : undefined;
 
   return (
@@ -41,7 +41,7 @@ export function CodeForm({ purpose, sentCode, onVerified }: CodeFormProps): Reac
         value={entry.code}
         onChangeText={entry.changeCode}
         onComplete={entry.verifyCode}
-        error={codeError && `${codeError.title}. ${codeError.message}`}
+        error={codeError}
         editable={!isLocked}
         autoComplete="one-time-code"
         autoFocus

@@ -2,8 +2,10 @@ import { codeRequestSchema, type Contact } from '@cornerpost/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { LockBanner } from './LockBanner';
 import { Button, ErrorBanner, FormField } from '@/components/core';
+import { useFocusedCallback } from '@/hooks/useFocusedCallback';
 import { useCodeRequest, type VerificationPurpose } from '@/hooks/useVerification';
 
 const PHONE_FIELD = {
@@ -26,19 +28,35 @@ const FIELD_BY_KIND = {
   either: { ...EMAIL_FIELD, label: 'Phone number or e-mail', placeholder: PHONE_FIELD.placeholder },
 };
 
+const MESSAGE_BY_KIND = { phone: 'Enter a phone number', email: 'Enter an e-mail address' };
+
 interface ContactFormProps {
   purpose: VerificationPurpose;
   kind: Contact['kind'] | 'either';
   onSent: () => void;
 }
 
+// The server replaces the contact of whichever kind it receives, so "Change e-mail" must not send a phone number.
+function getFormSchema(kind: ContactFormProps['kind']): typeof codeRequestSchema {
+  return kind === 'either'
+    ? codeRequestSchema
+    : codeRequestSchema.refine(({ contact }) => contact.kind === kind, {
+        path: ['contact'],
+        error: MESSAGE_BY_KIND[kind],
+      });
+}
+
 export function ContactForm({ purpose, kind, onSent }: ContactFormProps): ReactElement {
-  const { requestCode, isPending, error, lockSecondsLeft } = useCodeRequest(purpose, onSent);
+  const { requestCode, isPending, error, lockSecondsLeft } = useCodeRequest(purpose, useFocusedCallback(onSent));
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeRequestSchema),
+    resolver: zodResolver(getFormSchema(kind)),
     defaultValues: { contact: '' },
   });
-  const submitForm = handleSubmit(({ contact }) => requestCode(contact));
+  const submitForm = handleSubmit(({ contact }) => {
+    // The code screen's KeyboardAvoidingView would ignore a keyboard that was already open when it mounted.
+    Keyboard.dismiss();
+    requestCode(contact);
+  });
 
   return (
     <>

@@ -101,6 +101,22 @@ describe('a held parcel', () => {
     expect(await getInventoryItems(operator)).toMatchObject([{ lockerLabel: 'A5' }]);
   });
 
+  test('stays on screen when a move succeeds after its form was closed', async () => {
+    const { operator, shipment } = await server.createStoredParcel();
+    await startOperatorApp(operator);
+    await openHeldParcel(shipment);
+    const response = network.holdNextResponse(`POST /inventory/${shipment.id}/reassign-locker`);
+    await pressButton('Move to another locker');
+    await pressControl('radio', 'Locker A5, size L');
+    await pressButton('Move to A5');
+    await pressButton('Back');
+
+    await response.release();
+
+    await screen.findByText('Moved to A5');
+    expect(screen.getByRole('heading', { name: 'Held parcel' })).toBeOnTheScreen();
+  });
+
   test('cannot be released for return before 14 days', async () => {
     const { operator, shipment } = await server.createStoredParcel();
     await server.advanceClock({ days: 13 });
