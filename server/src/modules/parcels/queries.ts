@@ -3,7 +3,7 @@ import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle
 import type { SessionCaller } from '../../callers';
 import type { Executor } from '../../db/client';
 import { codeRetrievals, merchants, points, sessions, shipments } from '../../db/schema';
-import { eventsSelection, pointSelection } from '../../db/selections';
+import { eventsSelection, parcelSelection } from '../../db/selections';
 import { bindParameter, prepareStatement, type Statement } from '../../db/statements';
 
 export interface ParcelRow extends Omit<Parcel, 'readyAt' | 'pickupDeadline'> {
@@ -24,12 +24,7 @@ function prepareParcelStatement(name: string, condition: SQL | undefined): State
     db
       .select({
         id: shipments.id,
-        trackingNo: shipments.trackingNo,
-        merchantName: merchants.name,
-        point: pointSelection,
-        status: shipments.status,
-        requireId: shipments.requireId,
-        readyAt: shipments.readyAt,
+        ...parcelSelection,
         codeVersion: shipments.codeVersion,
         events: eventsSelection,
       })
