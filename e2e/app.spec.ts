@@ -191,6 +191,12 @@ test('the real map and the real bottom sheet follow taps and drags', async ({ op
 
     await expect.poll(() => getTop(address)).toBeLessThan(200);
   });
+
+  await test.step('a tap on the handle collapses the sheet', async () => {
+    await page.getByRole('button', { name: 'Expand or collapse' }).click();
+
+    await expect.poll(() => getTop(address)).toBeGreaterThan(400);
+  });
 });
 
 test('stopping the dev command closes all of its ports', async () => {
