@@ -26,7 +26,6 @@ export function AddEndpointDialog({ onAdded, onCancel }: AddEndpointDialogProps)
 
   return (
     <Dialog
-      isVisible
       icon="webhook"
       title="Add an endpoint"
       confirmLabel="Add"

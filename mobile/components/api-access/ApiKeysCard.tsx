@@ -18,7 +18,6 @@ function RevokeDialog({ apiKey, onRevoked, onCancel }: RevokeDialogProps): React
   const revocation = useApiKeyRevocation(onRevoked);
   return (
     <Dialog
-      isVisible
       isDestructive
       icon="key-off"
       title="Revoke this key?"

@@ -34,7 +34,6 @@ function RemoveDialog({ endpoint, onRemoved, onCancel }: RemoveDialogProps): Rea
   const removal = useEndpointRemoval(onRemoved);
   return (
     <Dialog
-      isVisible
       isDestructive
       icon="link-off"
       title="Remove this endpoint?"

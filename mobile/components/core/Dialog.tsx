@@ -12,7 +12,6 @@ import { COLORS, RADII, SPACING } from '@/constants/design';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface DialogProps {
-  isVisible: boolean;
   icon: IconName;
   title: string;
   message?: string;
@@ -27,7 +26,6 @@ interface DialogProps {
 }
 
 export function Dialog({
-  isVisible,
   icon,
   title,
   message,
@@ -50,7 +48,6 @@ export function Dialog({
 
   return (
     <Modal
-      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

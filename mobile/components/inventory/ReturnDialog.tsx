@@ -10,7 +10,6 @@ export function ReturnDialog({ parcel, onClose }: { parcel: InventoryItem; onClo
   });
   return (
     <Dialog
-      isVisible
       isDestructive
       icon="assignment-return"
       title="Release for return?"

@@ -50,12 +50,9 @@ export function PointField({ control }: Pick<ShipmentForm, 'control'>): ReactEle
         onPress={openPicker}
       />
       {error?.message !== undefined && <FieldError message={error.message} />}
-      <PointPicker
-        isVisible={isPickerVisible}
-        recentPointIds={recentPointIds}
-        onSelect={selectPoint}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {isPickerVisible && (
+        <PointPicker recentPointIds={recentPointIds} onSelect={selectPoint} onClose={() => setIsPickerVisible(false)} />
+      )}
     </View>
   );
 }

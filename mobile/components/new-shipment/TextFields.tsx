@@ -78,5 +78,5 @@ export function TextFields({ control, setFocus, startsWithPhone }: TextFieldsPro
 
 const styles = StyleSheet.create({
   // The text is level with the field's label, and the 44 dp target grows upwards, away from the input.
-  addPhoneButton: { position: 'absolute', top: -20, right: 0, justifyContent: 'flex-end', paddingBottom: 4 },
+  addPhoneButton: { position: 'absolute', top: -20, right: 0, paddingTop: 22 },
 });

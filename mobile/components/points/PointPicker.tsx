@@ -10,17 +10,19 @@ import { SearchableMap } from './SearchableMap';
 import { useMapLayout } from './useMapLayout';
 import { Button, IconButton, SectionLabel } from '@/components/core';
 import { FieldTrackingContext } from '@/components/core/useFieldFocus';
+import { COLORS } from '@/constants/design';
 import { usePointFinder } from '@/hooks/usePointFinder';
 import { usePoints } from '@/hooks/usePoints';
 
-interface PickerContentProps {
+interface PointPickerProps {
   /** Most recent first. Points that are no longer active are left out. */
   recentPointIds: string[];
   onSelect: (point: Point) => void;
   onClose: () => void;
 }
 
-function PickerContent({ recentPointIds, onSelect, onClose }: PickerContentProps): ReactElement {
+/** A full-screen modal in which a merchant chooses a point from the map, the list or the search. */
+export function PointPicker({ recentPointIds, onSelect, onClose }: PointPickerProps): ReactElement {
   const pointsQuery = usePoints();
   const finder = usePointFinder(pointsQuery.data);
   const { allPoints, selectedPoint } = finder;
@@ -30,7 +32,7 @@ function PickerContent({ recentPointIds, onSelect, onClose }: PickerContentProps
     [recentPointIds, allPoints],
   );
 
-  return (
+  const map = (
     <SearchableMap
       finder={finder}
       layout={layout}
@@ -64,25 +66,20 @@ function PickerContent({ recentPointIds, onSelect, onClose }: PickerContentProps
       )}
     </SearchableMap>
   );
-}
 
-/** A full-screen modal in which a merchant chooses a point from the map, the list or the search. */
-export function PointPicker({ isVisible, ...contentProps }: PickerContentProps & { isVisible: boolean }): ReactElement {
   return (
     <Modal
-      visible={isVisible}
       aria-label="Choose a pickup point"
       animationType="fade"
+      backdropColor={COLORS.background}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={contentProps.onClose}
+      onRequestClose={finder.dismissTopLayer ?? onClose}
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
         {/* The search field is not in the scroll view of the form that renders the picker. */}
-        <FieldTrackingContext value={null}>
-          <PickerContent {...contentProps} />
-        </FieldTrackingContext>
+        <FieldTrackingContext value={null}>{map}</FieldTrackingContext>
       </GestureHandlerRootView>
     </Modal>
   );

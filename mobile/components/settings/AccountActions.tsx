@@ -22,15 +22,16 @@ export function AccountActions(): ReactElement {
           onPress={() => router.navigate('/delete-account')}
         />
       </SettingsGroup>
-      <Dialog
-        isVisible={isConfirmingSignOut}
-        icon="logout"
-        title="Sign out?"
-        message="Your pickup codes are removed from this phone until you sign in again."
-        confirmLabel="Sign out"
-        onConfirm={signOut}
-        onCancel={() => setIsConfirmingSignOut(false)}
-      />
+      {isConfirmingSignOut && (
+        <Dialog
+          icon="logout"
+          title="Sign out?"
+          message="Your pickup codes are removed from this phone until you sign in again."
+          confirmLabel="Sign out"
+          onConfirm={signOut}
+          onCancel={() => setIsConfirmingSignOut(false)}
+        />
+      )}
     </>
   );
 }

@@ -11,7 +11,6 @@ export function NameDialog({ name, onClose }: { name: string; onClose: () => voi
   const submitForm = handleSubmit((values) => update.submit(values));
   return (
     <Dialog
-      isVisible
       icon="person-outline"
       title="Your name"
       confirmLabel="Save"

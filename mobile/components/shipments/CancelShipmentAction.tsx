@@ -7,7 +7,6 @@ function CancelDialog({ shipment, onClose }: { shipment: Shipment; onClose: () =
   const cancellation = useShipmentCancellation();
   return (
     <Dialog
-      isVisible
       isDestructive
       icon="block"
       title="Cancel this shipment?"

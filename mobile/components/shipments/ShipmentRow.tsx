@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { RecipientInitials } from './RecipientInitials';
 import { CompactRow, Icon, StatusBadge, Touchable } from '@/components/core';
 import { COLORS } from '@/constants/design';
+import { joinDetails } from '@/lib/format';
 import { canPrintLabel } from '@/lib/shipmentLabels';
 import { formatRecipientName } from '@/lib/shipmentText';
 
@@ -23,7 +24,7 @@ function RowCard({ shipment, ...rowProps }: RowCardProps): ReactElement {
     <CompactRow
       title={formatRecipientName(shipment.recipientName)}
       titleColor={shipment.recipientName === null ? COLORS.mutedText : undefined}
-      subtitle={`${shipment.orderRef} · ${shipment.pointName}`}
+      subtitle={joinDetails(shipment.orderRef, shipment.pointName)}
       badge={<StatusBadge status={shipment.status} />}
       {...rowProps}
     />

@@ -161,6 +161,17 @@ describe('New shipment', () => {
     expect(await fetchShipments(merchant)).toHaveLength(2);
   });
 
+  test('the back button clears the search before it closes the point picker', async () => {
+    await startMerchantApp(await server.signInMerchant());
+    await openTab('New');
+    await pressButton('Choose pickup point');
+    await typeText('Search by name, street or city', 'malaga');
+
+    fireEvent(screen.getByLabelText('Choose a pickup point'), 'requestClose');
+
+    expect(screen.getByLabelText('Search by name, street or city')).toHaveDisplayValue('');
+  });
+
   test('lists the most recently used points first, each once', async () => {
     const bazar = await server.createPoint({ name: 'Tienda Bazar' });
     const flores = await server.createPoint({ name: 'Tienda Flores' });
