@@ -1,8 +1,21 @@
 import { codeRequestSchema, codeVerificationSchema, userSchema } from '@cornerpost/contracts';
-import { getClientAddress } from '../../http/context';
+import { ADMIN_SIGN_IN_MAX_AGE_HOURS } from '@cornerpost/contracts/admin';
+import { DomainError } from '../../errors';
+import { getClientAddress, type AppContext } from '../../http/context';
 import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from '../../http/router';
+import { hasAdminAccess } from '../../middleware/access';
 import { requestOneTimeCode } from '../one-time-codes/service';
 import { addContact, deleteAccount } from './service';
+
+/** An old admin session could otherwise add a contact, sign in with it and regain admin access. */
+function assertCanChangeContacts(c: AppContext): void {
+  if (c.var.session.roles.includes('admin') && !hasAdminAccess(c)) {
+    throw new DomainError(
+      'unauthenticated',
+      `An admin needs a sign-in within ${ADMIN_SIGN_IN_MAX_AGE_HOURS} hours to change contacts`,
+    );
+  }
+}
 
 export const accountRoutes = createRouter();
 
@@ -32,6 +45,7 @@ accountRoutes.openapi(
     responses: { 204: { description: 'The code was sent.' } },
   }),
   async (c) => {
+    assertCanChangeContacts(c);
     const { contact } = c.req.valid('json');
     await requestOneTimeCode(c.var.deps, { contact, purpose: 'add_contact', clientAddress: getClientAddress(c) });
     return c.body(null, 204);
@@ -48,5 +62,8 @@ accountRoutes.openapi(
     request: { body: describeJsonBody(codeVerificationSchema) },
     responses: { 200: describeJsonResponse(userSchema, 'The updated user.') },
   }),
-  async (c) => c.json(await addContact(c.var.deps, c.var.session.userId, c.req.valid('json')), 200),
+  async (c) => {
+    assertCanChangeContacts(c);
+    return c.json(await addContact(c.var.deps, c.var.session.userId, c.req.valid('json')), 200);
+  },
 );

@@ -5,7 +5,7 @@ import { DomainError } from '../../errors';
 import { eraseIdDocuments } from '../id-documents/service';
 import { eraseNotices } from '../notices/service';
 import { eraseOneTimeCodes, redeemOneTimeCode } from '../one-time-codes/service';
-import { anonymizeRecipient, linkParcels, transferParcels } from '../recipients/service';
+import { anonymizeRecipient, linkParcels, transferAllParcels, transferContactParcels } from '../recipients/service';
 import { assertNotLastAdmin } from '../roles/service';
 import { endUserSessions } from '../sessions/service';
 import { getUser, lockContactHolder, lockSignedInUser, updateUser, type UserRow } from '../users/service';
@@ -66,11 +66,13 @@ async function takeOverContact(
   if (holder.roles.some((role) => role !== 'recipient')) {
     throw new DomainError('contact_in_use', 'contact belongs to a staff account');
   }
-  await transferParcels(tx, contact, holder.id, userId);
   const remainingAccount = { ...holder, [contact.kind]: null };
   if (listContacts(remainingAccount).length > 0) {
+    await transferContactParcels(tx, contact, remainingAccount, userId);
     await updateUser(tx, holder.id, { [contact.kind]: null });
   } else {
+    // The erasure would otherwise anonymize the parcels sent to the holder's former contacts.
+    await transferAllParcels(tx, holder.id, userId);
     await eraseAccount(deps, tx, remainingAccount);
   }
 }

@@ -1,5 +1,5 @@
 import type { Contact } from '@cornerpost/contracts';
-import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../../db/client';
 import { shipments, users } from '../../db/schema';
 import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
@@ -31,17 +31,38 @@ export function selectContactHoldersForShare(
   return selectContactHoldersStatement(tx, contacts);
 }
 
-/** Moves the shipments sent to `contact` from one user, or from none, to another. */
-export async function updateRecipientUser(
+async function updateRecipientUser(
+  tx: Transaction,
+  recipientUserId: string,
+  condition: SQL | undefined,
+): Promise<void> {
+  await tx.update(shipments).set({ recipientUserId }).where(condition);
+}
+
+/** Links the shipments sent to a verified contact, except those that already belong to an account. */
+export async function linkParcels(tx: Transaction, contact: Contact, userId: string): Promise<void> {
+  await updateRecipientUser(tx, userId, and(matchContact(contact), isNull(shipments.recipientUserId)));
+}
+
+/** Moves the shipments sent to `contact`, except those also sent to `fromUser.email`, which takes precedence. */
+export async function transferContactParcels(
   tx: Transaction,
   contact: Contact,
-  { fromUserId, toUserId }: { fromUserId: string | null; toUserId: string },
+  fromUser: { id: string; email: string | null },
+  toUserId: string,
 ): Promise<void> {
-  const isLinkedToSource = fromUserId ? eq(shipments.recipientUserId, fromUserId) : isNull(shipments.recipientUserId);
-  await tx
-    .update(shipments)
-    .set({ recipientUserId: toUserId })
-    .where(and(matchContact(contact), isLinkedToSource));
+  const hasOtherEmail = fromUser.email
+    ? sql`${shipments.recipientEmail} is distinct from ${fromUser.email}`
+    : undefined;
+  await updateRecipientUser(
+    tx,
+    toUserId,
+    and(eq(shipments.recipientUserId, fromUser.id), matchContact(contact), hasOtherEmail),
+  );
+}
+
+export async function transferAllParcels(tx: Transaction, fromUserId: string, toUserId: string): Promise<void> {
+  await updateRecipientUser(tx, toUserId, eq(shipments.recipientUserId, fromUserId));
 }
 
 export async function selectRecipient(

@@ -6,12 +6,14 @@ import { lockContactsShared } from '../users/service';
 import {
   clearRecipient,
   clearRecipientContact,
+  linkParcels,
   selectContactHoldersForShare,
   selectRecipient,
   updateRecipient,
-  updateRecipientUser,
   type RecipientContacts,
 } from './queries';
+
+export { linkParcels, transferAllParcels, transferContactParcels } from './queries';
 
 /** Finds the account to which a shipment links. The e-mail takes precedence over the phone number. */
 export async function findRecipientUserId(tx: Transaction, contacts: RecipientContacts): Promise<string | null> {
@@ -23,20 +25,6 @@ export async function findRecipientUserId(tx: Transaction, contacts: RecipientCo
   const holders = await selectContactHoldersForShare(tx, contacts);
   const emailHolder = holders.find(({ email }) => email === contacts.recipientEmail);
   return (emailHolder ?? holders[0])?.id ?? null;
-}
-
-/** Links the shipments sent to a verified contact, except those that already belong to an account. */
-export async function linkParcels(tx: Transaction, contact: Contact, userId: string): Promise<void> {
-  await updateRecipientUser(tx, contact, { fromUserId: null, toUserId: userId });
-}
-
-export async function transferParcels(
-  tx: Transaction,
-  contact: Contact,
-  fromUserId: string,
-  toUserId: string,
-): Promise<void> {
-  await updateRecipientUser(tx, contact, { fromUserId, toUserId });
 }
 
 /** Gives a locked shipment other contacts and links it by them. Returns the names of the fields that changed. */
