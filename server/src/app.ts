@@ -11,6 +11,7 @@ import { accountRoutes } from './modules/accounts/routes';
 import { apiKeyRoutes } from './modules/api-keys/routes';
 import { auditRoutes } from './modules/audit/routes';
 import { authRoutes } from './modules/auth/routes';
+import { contactCorrectionRoutes } from './modules/contact-corrections/routes';
 import { handoverRoutes } from './modules/handovers/routes';
 import { healthRoutes } from './modules/health/routes';
 import { historyRoutes } from './modules/history/routes';
@@ -65,6 +66,7 @@ const ROUTERS = [
   pointCsvRoutes,
   overviewRoutes,
   supportRoutes,
+  contactCorrectionRoutes,
   auditRoutes,
   whatsAppRoutes,
   healthRoutes,

@@ -1,6 +1,6 @@
-import { inventoryParamsSchema } from '@cornerpost/contracts';
+import { idParamsSchema, inventoryParamsSchema } from '@cornerpost/contracts';
 import { createRouter, defineRoute } from '../../http/router';
-import { resendReadyNotice } from './service';
+import { resendFailedNotice, resendReadyNotice } from './service';
 
 export const noticeResendRoutes = createRouter();
 
@@ -16,6 +16,22 @@ noticeResendRoutes.openapi(
   }),
   async (c) => {
     await resendReadyNotice(c.var.deps, c.var.operator, c.req.valid('param').shipmentId);
+    return c.body(null, 204);
+  },
+);
+
+noticeResendRoutes.openapi(
+  defineRoute({
+    method: 'post',
+    path: '/admin/notices/{id}/resend',
+    access: 'admin',
+    operationId: 'resendFailedNotice',
+    summary: 'Send a failed notice again',
+    request: { params: idParamsSchema },
+    responses: { 204: { description: 'The notice is queued again.' } },
+  }),
+  async (c) => {
+    await resendFailedNotice(c.var.deps, c.var.session.userId, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

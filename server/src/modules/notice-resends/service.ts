@@ -4,7 +4,8 @@ import type { OperatorCaller } from '../../callers';
 import { runTransaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { DomainError } from '../../errors';
-import { assertCanNotify, queueNotices } from '../notices/service';
+import { recordAuditEntry } from '../audit/service';
+import { assertCanNotify, queueNotices, requeueFailedNotice } from '../notices/service';
 import { lockReadyShipment } from '../transitions/service';
 import { selectResendTimesAfter } from './queries';
 
@@ -32,5 +33,16 @@ export async function resendReadyNotice(
       });
     }
     await queueNotices(deps, tx, { shipmentId, kind: 'ready', isResend: true });
+  });
+}
+
+/** Repeating a resend changes nothing, so a client can retry it. */
+export async function resendFailedNotice(deps: Dependencies, actorUserId: string, noticeId: string): Promise<void> {
+  await runTransaction(deps.db, async (tx) => {
+    const notice = await requeueFailedNotice(deps, tx, noticeId);
+    if (notice) {
+      const at = deps.clock.now();
+      await recordAuditEntry(tx, { action: 'shipment.notice_resent', actorUserId, targetId: notice.shipmentId, at });
+    }
   });
 }

@@ -33,12 +33,17 @@ describe('queueing', () => {
     expect(await listNotices(server, shipment)).toMatchObject([{ kind: 'delivered', status: 'sent' }]);
   });
 
-  test('stores neither the contact nor the pickup token with a notice', async () => {
+  test('stores no contact with a notice or its job', async () => {
+    const { shipment } = await server.createStoredParcel();
+
+    expect(await findTablesHolding(server.databaseUrl, shipment.recipientEmail)).toEqual(['public.shipments']);
+  });
+
+  test('stores the pickup token in no table', async () => {
     const { shipment } = await server.createStoredParcel();
     await server.runDueJobs();
     const pickupToken = readPickupPath(server.getEmailsTo(shipment.recipientEmail)[0]).split('/').at(-1);
 
-    expect(await findTablesHolding(server.databaseUrl, shipment.recipientEmail)).toEqual(['public.shipments']);
     expect(await findTablesHolding(server.databaseUrl, pickupToken)).toEqual([]);
   });
 });

@@ -8,7 +8,6 @@ import type { SendError } from '../../messaging/senders';
 import { listPushDevices } from '../push-tokens/service';
 import {
   deleteQueuedNotices,
-  deleteShipmentNotices,
   insertNoticeWithJob,
   markNoticeFailed,
   requeueNotice,
@@ -20,7 +19,7 @@ import {
   type Recipient,
 } from './queries';
 
-export { selectRecipient as getRecipient };
+export { deleteShipmentNotices as eraseNotices, selectRecipient as getRecipient } from './queries';
 
 const RETRY_DELAYS_SECONDS = [10, 5 * 60, 60 * 60];
 // Far longer than an attempt can take.
@@ -119,26 +118,27 @@ export async function listShipmentNotices(db: Executor, shipmentId: string): Pro
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-/** Gives a failed notice a new series of attempts. A notice in another status stays as it is. */
-export async function resendFailedNotice(
+/** Gives a failed notice a new series of attempts and returns it. Returns null for a notice in another status. */
+export async function requeueFailedNotice(
   { clock }: Dependencies,
   tx: Transaction,
   noticeId: string,
-): Promise<{ shipmentId: string }> {
+): Promise<NoticeRow | null> {
   const notice = requireFound(await selectNoticeForUpdate(tx, noticeId), `notice ${noticeId}`);
-  if (notice.status === 'failed') {
-    await assertCanNotify(tx, notice);
-    await requeueNotice(tx, noticeId, { attempts: 0, dueAt: clock.now() });
+  if (notice.status !== 'failed') {
+    return null;
   }
-  return { shipmentId: notice.shipmentId };
+  await assertCanNotify(tx, notice);
+  const recipient = await selectRecipient(tx, notice.shipmentId);
+  // A contact correction or a sign-in since the failure can leave the notice's channel without an address.
+  const keepsChannel = notice.channel === 'push' || recipient.addresses[notice.channel];
+  const channel = keepsChannel ? notice.channel : chooseChannel(recipient);
+  await requeueNotice(tx, noticeId, { channel, attempts: 0, dueAt: clock.now() });
+  return notice;
 }
 
 /** For a ready shipment whose contact the transaction has corrected. */
 export async function replaceReadyNotice(deps: Dependencies, tx: Transaction, shipmentId: string): Promise<void> {
   await deleteQueuedNotices(tx, shipmentId);
   await queueNotices(deps, tx, { shipmentId, kind: 'ready' });
-}
-
-export async function eraseNotices(tx: Transaction, shipmentIds: string[]): Promise<void> {
-  await deleteShipmentNotices(tx, shipmentIds);
 }

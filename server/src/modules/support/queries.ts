@@ -9,7 +9,7 @@ import {
 } from '@cornerpost/contracts/admin';
 import { and, count, desc, eq, gt, lte, ne, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Executor, Transaction } from '../../db/client';
+import type { Executor } from '../../db/client';
 import { matchRowsAfterCursor, matchSortedRowsAfterCursor, selectCursorKey } from '../../db/pagination';
 import { handovers, lockers, merchants, notices, points, shipmentEvents, shipments, users } from '../../db/schema';
 import { matchSearchWords } from '../../db/search';
@@ -164,16 +164,4 @@ export async function selectHandover(db: Executor, shipmentId: string): Promise<
     .innerJoin(users, eq(users.id, handovers.operatorId))
     .where(eq(handovers.shipmentId, shipmentId));
   return row;
-}
-
-/** The new codeVersion lets a session that cached the old code retrieve this one. */
-export async function updatePickupSecrets(
-  tx: Transaction,
-  shipmentId: string,
-  secrets: Pick<typeof shipments.$inferSelect, 'pickupNonce' | 'pickupCodeHash' | 'pickupTokenHash'>,
-): Promise<void> {
-  await tx
-    .update(shipments)
-    .set({ ...secrets, codeVersion: sql`${shipments.codeVersion} + 1`, codeAttempts: 0 })
-    .where(eq(shipments.id, shipmentId));
 }

@@ -1,24 +1,18 @@
-import { isFinalStatus, type Page } from '@cornerpost/contracts';
+import type { Page } from '@cornerpost/contracts';
 import type {
-  ContactCorrection,
   ShipmentAlert,
   ShipmentRecord,
   ShipmentSample,
   ShipmentSearchQuery,
   ShipmentSummary,
 } from '@cornerpost/contracts/admin';
-import { runTransaction } from '../../db/client';
 import { createPage } from '../../db/pagination';
 import { serializeTimedRow } from '../../db/selections';
 import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
-import { recordAuditEntry } from '../audit/service';
 import { isShipmentLocked } from '../code-attempts/service';
 import { listIdDocuments } from '../id-documents/service';
-import { listShipmentNotices, replaceReadyNotice, resendFailedNotice } from '../notices/service';
-import { generatePickupSecrets } from '../pickup-codes/service';
-import { replaceRecipientContacts } from '../recipients/service';
-import { createStatusError, lockShipmentById } from '../transitions/service';
+import { listShipmentNotices } from '../notices/service';
 import {
   countFailedNotices,
   countReturnsDue,
@@ -28,7 +22,6 @@ import {
   selectRecord,
   selectReturnDuePage,
   selectTimeline,
-  updatePickupSecrets,
   type SummaryRow,
 } from './queries';
 
@@ -77,43 +70,4 @@ export async function getShipmentRecord(deps: Dependencies, shipmentId: string):
     handover: handover ? serializeTimedRow(handover) : null,
     idDocuments,
   };
-}
-
-/** Repeating a correction changes nothing, so a client can retry it. */
-export async function correctContact(
-  deps: Dependencies,
-  actorUserId: string,
-  shipmentId: string,
-  contacts: ContactCorrection,
-): Promise<void> {
-  await runTransaction(deps.db, async (tx) => {
-    const { status, pointId } = requireFound(await lockShipmentById(tx, shipmentId), `shipment ${shipmentId}`);
-    if (isFinalStatus(status)) {
-      throw createStatusError(status, 'created, in_transit or ready');
-    }
-    const fields = await replaceRecipientContacts(tx, shipmentId, contacts);
-    if (fields.length === 0) {
-      return;
-    }
-    // Whoever holds the mistyped contact may already have the code and the pickup link.
-    if (status === 'ready') {
-      await updatePickupSecrets(tx, shipmentId, generatePickupSecrets(deps.config.keys, pointId));
-      await replaceReadyNotice(deps, tx, shipmentId);
-    }
-    await recordAuditEntry(tx, {
-      action: 'shipment.contact_corrected',
-      actorUserId,
-      targetId: shipmentId,
-      details: { fields },
-      at: deps.clock.now(),
-    });
-  });
-}
-
-export async function retryNotice(deps: Dependencies, actorUserId: string, noticeId: string): Promise<void> {
-  await runTransaction(deps.db, async (tx) => {
-    const { shipmentId } = await resendFailedNotice(deps, tx, noticeId);
-    const at = deps.clock.now();
-    await recordAuditEntry(tx, { action: 'shipment.notice_resent', actorUserId, targetId: shipmentId, at });
-  });
 }
