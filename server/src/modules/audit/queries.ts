@@ -6,10 +6,11 @@ import { matchRowsAfterCursor } from '../../db/pagination';
 import { auditEntries, merchants, points, shipments, users } from '../../db/schema';
 import type { TimedRow } from '../../db/selections';
 
-export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'id'>;
+type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'id'>;
 
 const actors = alias(users, 'actors');
 
+/** Call it in the transaction of the audited change. */
 export async function insertAuditEntry(db: Executor, entry: NewAuditEntry): Promise<void> {
   await db.insert(auditEntries).values(entry);
 }

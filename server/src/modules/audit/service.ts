@@ -4,12 +4,9 @@ import type { AuditEntry, AuditQuery } from '@cornerpost/contracts/admin';
 import type { Executor } from '../../db/client';
 import { createPage } from '../../db/pagination';
 import { serializeTimedRow } from '../../db/selections';
-import { insertAuditEntry, selectAuditPage, type NewAuditEntry } from './queries';
+import { selectAuditPage } from './queries';
 
-/** Call it in the transaction of the audited change. */
-export async function recordAuditEntry(db: Executor, entry: NewAuditEntry): Promise<void> {
-  await insertAuditEntry(db, entry);
-}
+export { insertAuditEntry as recordAuditEntry } from './queries';
 
 /** Returns the names of the fields to which `update` gives another value. */
 export function listChangedFields<Resource extends object>(resource: Resource, update: Partial<Resource>): string[] {

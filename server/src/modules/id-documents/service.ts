@@ -8,7 +8,6 @@ import { decryptBytes, encryptBytes } from '../../secrets';
 import { recordAuditEntry } from '../audit/service';
 import {
   deleteDocumentsRecordedBefore,
-  deleteShipmentDocuments,
   insertDocument,
   selectDocumentsRecordedAfter,
   selectNumberRecordedAfter,
@@ -16,6 +15,7 @@ import {
 } from './queries';
 
 export { sanitizeIdPhoto } from './photo';
+export { deleteShipmentDocuments as eraseIdDocuments } from './queries';
 
 interface IdDocument {
   shipmentId: string;
@@ -87,10 +87,6 @@ export async function viewIdNumber(
 /** Says what was recorded, without the numbers and photos. */
 export async function listIdDocuments({ db, clock }: Dependencies, shipmentId: string): Promise<IdDocumentSummary[]> {
   return (await selectDocumentsRecordedAfter(db, shipmentId, getRetentionCutoff(clock.now()))).map(serializeTimedRow);
-}
-
-export async function eraseIdDocuments(tx: Transaction, shipmentIds: string[]): Promise<void> {
-  await deleteShipmentDocuments(tx, shipmentIds);
 }
 
 export async function eraseExpiredIdDocuments({ db, clock }: Dependencies): Promise<void> {

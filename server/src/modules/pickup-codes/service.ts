@@ -30,7 +30,7 @@ export function hashPickupCode(keys: Keys, pointId: string, code: string): Buffe
   return computeHmac(keys.pickupCodeHash, `${pointId}:${code}`);
 }
 
-/** Derives the code to show. Under another SECRET_KEY it would be a wrong one, which the app would cache for good. */
+/** Derives the code to show. Another SECRET_KEY would give a wrong code, which the app would cache. */
 export function deriveVerifiedPickupCode(
   keys: Keys,
   pickupNonce: Buffer,

@@ -1,9 +1,9 @@
 import { runTransaction } from '../../db/client';
 import { acquireLocks } from '../../db/locks';
 import type { Dependencies } from '../../dependencies';
-import { deletePushToken, selectPushDevices, upsertPushToken } from './queries';
+import { deletePushToken, upsertPushToken } from './queries';
 
-export { selectPushDevices as listPushDevices };
+export { selectPushDevices as listPushDevices } from './queries';
 
 /** Moves the token to this session. The device's previous user may have signed out offline and kept a session. */
 export async function savePushToken({ db }: Dependencies, sessionId: string, token: string): Promise<void> {

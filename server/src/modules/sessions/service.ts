@@ -8,11 +8,12 @@ import { generateToken, hashToken } from '../../secrets';
 import {
   deleteSession,
   deleteSessionsUnusedSince,
-  deleteUserSessions,
   insertSession,
   selectSessionUsedAfter,
   updateLastUsedAt,
 } from './queries';
+
+export { deleteUserSessions as endUserSessions } from './queries';
 
 const SESSION_TOKEN_PREFIX = 'cps_';
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
@@ -40,10 +41,6 @@ export async function authenticateSession({ db, clock }: Dependencies, token: st
 
 export async function endSession({ db }: Dependencies, sessionId: string): Promise<void> {
   await deleteSession(db, sessionId);
-}
-
-export async function endUserSessions(db: Executor, userId: string): Promise<void> {
-  await deleteUserSessions(db, userId);
 }
 
 export async function eraseExpiredSessions({ db, clock }: Dependencies): Promise<void> {

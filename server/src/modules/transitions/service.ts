@@ -12,17 +12,9 @@ import type { Keys } from '../../secrets';
 import { queueNotices } from '../notices/service';
 import { generatePickupSecrets } from '../pickup-codes/service';
 import { queueWebhooks } from '../webhooks/service';
-import {
-  insertEvent,
-  lockShipmentByCodeHash,
-  lockShipmentById,
-  lockShipmentByTrackingNo,
-  updateState,
-  type LockedShipment,
-  type ShipmentState,
-} from './queries';
+import { insertEvent, lockShipmentById, updateState, type LockedShipment, type ShipmentState } from './queries';
 
-export { lockShipmentByCodeHash, lockShipmentById, lockShipmentByTrackingNo, type LockedShipment };
+export { lockShipmentByCodeHash, lockShipmentById, lockShipmentByTrackingNo, type LockedShipment } from './queries';
 
 type Transition = { actorUserId: string | null } & (
   { to: 'ready'; lockerId: string } | { to: 'in_transit' | 'delivered' | 'cancelled' | 'returned' }

@@ -12,7 +12,7 @@ import {
   type UserRow,
 } from './queries';
 
-export { updateUser, type UserRow };
+export { updateUser, type UserRow } from './queries';
 
 const CHANNEL_BY_CONTACT_KIND: Record<Contact['kind'], NotifyChannel> = { phone: 'whatsapp', email: 'email' };
 
@@ -29,18 +29,18 @@ export async function lockSignedInUser(tx: Transaction, userId: string): Promise
   return user;
 }
 
+function getContactLockName(contactValue: string): string {
+  return `contact:${contactValue}`;
+}
+
 /** Keeps any account from gaining one of these contacts until the transaction ends. */
 export async function lockContactsShared(tx: Transaction, contactValues: string[]): Promise<void> {
-  await acquireLocks(
-    tx,
-    contactValues.map((value) => `contact:${value}`),
-    'shared',
-  );
+  await acquireLocks(tx, contactValues.map(getContactLockName), 'shared');
 }
 
 /** Locks the contact, whether or not an account holds it, and the account that does. */
 export async function lockContactHolder(tx: Transaction, contact: Contact): Promise<UserRow | undefined> {
-  await acquireLocks(tx, [`contact:${contact.value}`]);
+  await acquireLocks(tx, [getContactLockName(contact.value)]);
   return selectUserByContactForUpdate(tx, contact);
 }
 
