@@ -89,7 +89,11 @@ export const shipments = pgTable(
     index()
       .on(table.recipientPhone)
       .where(sql`recipient_phone is not null`),
-    index().using('gin', table.searchText.op('gin_trgm_ops')),
+    // With merchantId, a small merchant's search skips the matches of the others.
+    // Every search reads the whole pending list, so it is limited to 256 kB instead of 4 MB.
+    index()
+      .using('gin', table.merchantId, table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 256 }),
     foreignKey({
       name: 'shipments_locker_at_own_point',
       columns: [table.lockerId, table.pointId],
