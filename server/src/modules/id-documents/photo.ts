@@ -1,13 +1,18 @@
 import { MAX_ID_PHOTO_BYTES } from '@cornerpost/contracts';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { DomainError } from '../../errors';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_INPUT_PIXELS = 50_000_000;
 const MAX_STORED_EDGE_PIXELS = 1600;
+const MAX_CONCURRENT_PHOTOS = 2;
 
 // Each photo is decoded once, so the operation cache would only keep IDs in memory.
 sharp.cache(false);
+
+// Bounds the memory of decoded photos, and leaves two of Node's four pool threads for DNS, files and compression.
+const encodingQueue = pLimit(MAX_CONCURRENT_PHOTOS);
 
 /** Re-encodes the photo. That removes its metadata and, unlike reading the header, detects a truncated file. */
 export async function sanitizeIdPhoto(base64Photo: string): Promise<Buffer> {
@@ -19,10 +24,12 @@ export async function sanitizeIdPhoto(base64Photo: string): Promise<Buffer> {
     throw new DomainError('invalid_photo', 'photo is not a JPEG');
   }
   try {
-    return await sharp(photo, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
-      .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality: 75 })
-      .toBuffer();
+    return await encodingQueue(() =>
+      sharp(photo, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
+        .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+        .jpeg({ quality: 75 })
+        .toBuffer(),
+    );
   } catch {
     throw new DomainError(
       'invalid_photo',

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { LOGO_PATH } from '@cornerpost/contracts';
+import pLimit from 'p-limit';
 import PDFDocument from 'pdfkit';
 import { drawCode128, drawQrCode } from './barcodes';
 import type { Label } from './queries';
@@ -74,14 +75,22 @@ function drawLabel(pdf: PDFKit.PDFDocument, label: Label): void {
   drawTrackingNo(pdf, label);
 }
 
+const drawingQueue = pLimit(1);
+
+/** Drawing is synchronous. All documents share one step per event loop turn, so other requests run in between. */
+function runDrawingStep(step: () => void): Promise<void> {
+  return drawingQueue(async () => {
+    await setImmediate();
+    step();
+  });
+}
+
 export async function renderLabels(labels: Label[]): Promise<Buffer<ArrayBuffer>> {
   // An empty font name skips loading Helvetica, PDFKit's default.
   const pdf = new PDFDocument({ autoFirstPage: false, font: '', info: { Title: 'Cornerpost labels' } });
   for (const label of labels) {
-    drawLabel(pdf, label);
-    // Drawing is synchronous, so other requests run between pages.
-    await setImmediate();
+    await runDrawingStep(() => drawLabel(pdf, label));
   }
-  pdf.end();
+  await runDrawingStep(() => pdf.end());
   return buffer(pdf);
 }
