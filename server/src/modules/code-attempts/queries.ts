@@ -3,11 +3,13 @@ import type { Transaction } from '../../db/client';
 import { operatorCodeFailures, shipments } from '../../db/schema';
 import { bindParameter, prepareStatement } from '../../db/statements';
 
+const isFailureOfOperator = eq(operatorCodeFailures.operatorId, bindParameter('operatorId'));
+
 const selectFailuresStatement = prepareStatement('select_operator_code_failures', (db) =>
   db
     .select({ failedAt: operatorCodeFailures.failedAt })
     .from(operatorCodeFailures)
-    .where(eq(operatorCodeFailures.operatorId, bindParameter('operatorId')))
+    .where(isFailureOfOperator)
     .orderBy(desc(operatorCodeFailures.failedAt)),
 );
 
@@ -20,11 +22,15 @@ export async function insertOperatorFailure(tx: Transaction, operatorId: string,
   await tx.insert(operatorCodeFailures).values({ operatorId, failedAt });
 }
 
+const deleteFailuresStatement = prepareStatement('delete_operator_code_failures', (db) =>
+  db
+    .delete(operatorCodeFailures)
+    .where(and(isFailureOfOperator, lte(operatorCodeFailures.failedAt, bindParameter('cutoff')))),
+);
+
 /** Deletes the operator's failures up to `cutoff`, or all of them. */
 export async function deleteOperatorFailures(tx: Transaction, operatorId: string, cutoff?: Date): Promise<void> {
-  await tx
-    .delete(operatorCodeFailures)
-    .where(and(eq(operatorCodeFailures.operatorId, operatorId), cutoff && lte(operatorCodeFailures.failedAt, cutoff)));
+  await deleteFailuresStatement(tx, { operatorId, cutoff: cutoff ?? 'infinity' });
 }
 
 export async function updateCodeAttempts(tx: Transaction, shipmentId: string, codeAttempts: number): Promise<void> {

@@ -11,8 +11,9 @@ import { getPoint } from '../points/service';
 import { lockReadyShipment, transitionShipment } from '../transitions/service';
 import { selectHeldParcels, updateShipmentLocker, type HeldParcelRow } from './queries';
 
-function toInventoryItem({ readyAt, codeAttempts, ...row }: HeldParcelRow, now: Date): InventoryItem {
+function toInventoryItem({ shipmentId, readyAt, codeAttempts, ...row }: HeldParcelRow, now: Date): InventoryItem {
   return {
+    shipmentId,
     ...row,
     readyAt: readyAt.toISOString(),
     ageDays: getAgeDays(readyAt, now),

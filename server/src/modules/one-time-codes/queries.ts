@@ -1,7 +1,7 @@
 import { and, asc, eq, gt, lte, or } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client';
 import { codeRequests, oneTimeCodes } from '../../db/schema';
-import { getOnlyRow } from '../../db/statements';
+import { bindColumns, bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 
 export type CodeRow = typeof oneTimeCodes.$inferSelect;
 export type CodeRequestRow = typeof codeRequests.$inferSelect;
@@ -12,17 +12,29 @@ export interface NewCodeRequest {
   requestedAt: Date;
 }
 
+const selectCodeStatement = prepareStatement('select_one_time_code_for_update', (db) =>
+  db
+    .select()
+    .from(oneTimeCodes)
+    .where(eq(oneTimeCodes.contactHash, bindParameter('contactHash')))
+    .for('update'),
+);
+
 export async function selectCodeForUpdate(tx: Transaction, contactHash: Buffer): Promise<CodeRow | undefined> {
-  const [row] = await tx.select().from(oneTimeCodes).where(eq(oneTimeCodes.contactHash, contactHash)).for('update');
+  const [row] = await selectCodeStatement(tx, { contactHash });
   return row;
 }
 
+const upsertCodeStatement = prepareStatement('upsert_one_time_code', (db) =>
+  db
+    .insert(oneTimeCodes)
+    .values(bindColumns('contactHash', 'codeHash', 'sentAt'))
+    .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: bindColumns('codeHash', 'sentAt') }),
+);
+
 /** Keeps the failed attempt count of an existing row. */
 export async function upsertCode(tx: Transaction, contactHash: Buffer, codeHash: Buffer, sentAt: Date): Promise<void> {
-  await tx
-    .insert(oneTimeCodes)
-    .values({ contactHash, codeHash, sentAt })
-    .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: { codeHash, sentAt } });
+  await upsertCodeStatement(tx, { contactHash, codeHash, sentAt });
 }
 
 export async function updateCode(tx: Transaction, contactHash: Buffer, changes: Partial<CodeRow>): Promise<void> {
@@ -35,25 +47,36 @@ export async function deleteContactState(tx: Transaction, contactHash: Buffer): 
   await tx.update(codeRequests).set({ contactHash: null }).where(eq(codeRequests.contactHash, contactHash));
 }
 
+const selectRelatedRequestsStatement = prepareStatement('select_related_code_requests', (db) => {
+  const isRelated = or(
+    eq(codeRequests.contactHash, bindParameter('contactHash')),
+    eq(codeRequests.addressHash, bindParameter('addressHash')),
+  );
+  return db
+    .select()
+    .from(codeRequests)
+    .where(and(isRelated, gt(codeRequests.requestedAt, bindParameter('since'))))
+    .orderBy(asc(codeRequests.requestedAt));
+});
+
 /** Selects the requests for the same contact or from the same address, oldest first. */
 export function selectRelatedRequests(
   tx: Transaction,
   request: NewCodeRequest,
   since: Date,
 ): Promise<CodeRequestRow[]> {
-  const isRelated = or(
-    eq(codeRequests.contactHash, request.contactHash),
-    eq(codeRequests.addressHash, request.addressHash),
-  );
-  return tx
-    .select()
-    .from(codeRequests)
-    .where(and(isRelated, gt(codeRequests.requestedAt, since)))
-    .orderBy(asc(codeRequests.requestedAt));
+  return selectRelatedRequestsStatement(tx, { since, ...request });
 }
 
+const insertRequestStatement = prepareStatement('insert_code_request', (db) =>
+  db
+    .insert(codeRequests)
+    .values(bindColumns('contactHash', 'addressHash', 'requestedAt'))
+    .returning({ id: codeRequests.id }),
+);
+
 export async function insertRequest(tx: Transaction, request: NewCodeRequest): Promise<string> {
-  return getOnlyRow(await tx.insert(codeRequests).values(request).returning({ id: codeRequests.id })).id;
+  return getOnlyRow(await insertRequestStatement(tx, request)).id;
 }
 
 export async function clearRequestContact(tx: Transaction, requestId: string): Promise<void> {

@@ -20,8 +20,9 @@ import {
   type ParcelRow,
 } from './queries';
 
-function toParcel(row: ParcelRow): Parcel {
+function toParcel({ id, ...row }: ParcelRow): Parcel {
   return {
+    id,
     ...row,
     readyAt: row.readyAt && row.readyAt.toISOString(),
     pickupDeadline: row.readyAt && getPickupDeadline(row.readyAt).toISOString(),
