@@ -1,8 +1,17 @@
 import { expect, test } from 'vitest';
 import { generatePhone, setUpTestServer } from '../../../test/suite';
 
-const { createReadyParcel, createShipment, signIn, signInAdmin, signInMerchant, signInOperator } =
-  await setUpTestServer();
+const {
+  assignRoles,
+  client,
+  createReadyParcel,
+  createShipment,
+  getLastCode,
+  signIn,
+  signInAdmin,
+  signInMerchant,
+  signInOperator,
+} = await setUpTestServer();
 
 test('ends every session', async () => {
   const first = await signIn();
@@ -51,6 +60,17 @@ test('removes the contact from a shipment that belongs to another account', asyn
     recipientEmail: emailHolder.user.email,
     recipientPhone: null,
   });
+});
+
+test('anonymizes the parcels of an account that has never signed in', async () => {
+  const merchant = await signInMerchant();
+  const { id, recipientEmail: contact } = await createShipment({ merchant });
+  await assignRoles({ contact, roles: ['recipient'] });
+  await client.post('/account-deletion', new URLSearchParams({ contact }));
+
+  await client.post('/account-deletion/confirm', new URLSearchParams({ contact, code: getLastCode(contact) }));
+
+  expect((await merchant.get(`/shipments/${id}`)).body.recipientName).toBeNull();
 });
 
 test('leaves a saved pickup code valid', async () => {

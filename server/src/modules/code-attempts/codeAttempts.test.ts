@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { findTablesHolding, getWrongCode, setUpTestServer } from '../../../test/suite';
 
-const { clock, createReadyParcel, databaseUrl, queryRows, signInOperator } = await setUpTestServer();
+const { clock, createReadyParcel, databaseUrl, queryRows, signInAdmin, signInOperator } = await setUpTestServer();
 
 /** Alternates lookup and confirmation, which share the counters. Returns each attempt's triesLeft or error code. */
 async function enterWrongCodes({ operator, code }, attemptCount, shipmentId = undefined) {
@@ -146,6 +146,15 @@ describe('ID verification', () => {
     expect(
       await queryRows('select action, actor_user_id from audit_entries where target_id = $1', [parcel.shipment.id]),
     ).toEqual([{ action: 'shipment.id_verified', actor_user_id: parcel.operator.user.id }]);
+  });
+
+  test('records the document number for admins', async () => {
+    const [parcel, admin] = await Promise.all([createReadyParcel(), signInAdmin()]);
+
+    await verifyId(parcel);
+
+    const [document] = (await admin.get(`/admin/shipments/${parcel.shipment.id}`)).body.idDocuments;
+    expect((await admin.get(`/admin/id-documents/${document.id}/number`)).body).toEqual({ idNumber: 'X1234567L' });
   });
 
   test('stores the document number only encrypted', async () => {

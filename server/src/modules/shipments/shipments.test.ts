@@ -106,6 +106,15 @@ describe('dispatch and cancellation', () => {
 
     expect((await otherMerchant.request(method, `/shipments/${id}${suffix}`)).status).toBe(404);
   });
+
+  test.each(['dispatch', 'cancel'])("does not %s another merchant's shipment", async (action) => {
+    const [merchant, otherMerchant] = await Promise.all([signInMerchant(), signInMerchant()]);
+    const { id } = await createShipment({ point, merchant });
+
+    await otherMerchant.post(`/shipments/${id}/${action}`);
+
+    expect((await merchant.get(`/shipments/${id}`)).body.status).toBe('created');
+  });
 });
 
 describe('list', () => {
