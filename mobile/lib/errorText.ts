@@ -1,5 +1,5 @@
-import { PICKUP_WINDOW_DAYS, STATUS_LABELS, type ErrorDetails } from '@cornerpost/contracts';
-import { formatCount, formatWaitTime } from './format';
+import { formatCount, PICKUP_WINDOW_DAYS, STATUS_LABELS, type ErrorDetails } from '@cornerpost/contracts';
+import { formatWaitTime } from './format';
 import { RequestError, type RequestErrorCode } from './requestError';
 
 export interface ErrorText {

@@ -1,11 +1,6 @@
-import { formatPhone, type Contact } from '@cornerpost/contracts';
+import { formatCount, formatPhone, type Contact } from '@cornerpost/contracts';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-
-/** Formats as "1 parcel" or "3 parcels". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
 
 /** Rounds up to the largest unit: "45 seconds", "10 minutes" or "3 hours". */
 export function formatWaitTime(seconds: number): string {

@@ -1,5 +1,4 @@
-import type { Inventory } from '@cornerpost/contracts';
-import { formatCount } from './format';
+import { formatCount, type Inventory } from '@cornerpost/contracts';
 import { formatRecipientName } from './shipmentText';
 
 export function formatAge(ageDays: number): string {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { foldSearchText, getInitials } from './text';
+import { foldSearchText, formatCount, getInitials } from './text';
 
 test.each([
   ['Málaga', 'malaga'],
@@ -17,4 +17,12 @@ test.each([
   ['', ''],
 ])('abbreviates %j to %j', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  [0, '0 parcels'],
+  [1, '1 parcel'],
+  [1200, '1,200 parcels'],
+])('formats a count of %d as %j', (count, expected) => {
+  expect(formatCount(count, 'parcel')).toBe(expected);
 });

@@ -30,3 +30,8 @@ export function getInitials(name: string): string {
   const initials = letters.length > 2 ? [letters[0], letters.at(-1)] : letters;
   return initials.join('').toUpperCase();
 }
+
+/** Formats as "1 parcel" or "1,200 parcels". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}

@@ -1,8 +1,7 @@
-import type { HandoverMatch } from '@cornerpost/contracts';
+import { formatCount, type HandoverMatch } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/core';
 import { COLORS } from '@/constants/design';
-import { formatCount } from '@/lib/format';
 
 export function OtherParcelsBanner({ match }: { match: HandoverMatch }): ReactElement | null {
   if (match.otherParcelCount === 0) {

@@ -1,9 +1,8 @@
-import { formatCode, type Parcel } from '@cornerpost/contracts';
+import { formatCode, formatCount, type Parcel } from '@cornerpost/contracts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppText, Banner, CompactRow } from '@/components/core';
 import { COLORS } from '@/constants/design';
-import { formatCount } from '@/lib/format';
 import { groupParcels } from '@/lib/parcelGroups';
 import { useCachedCode } from '@/store/pickupCodes';
 

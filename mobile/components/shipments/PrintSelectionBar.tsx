@@ -1,10 +1,9 @@
-import { MAX_LABELS_PER_REQUEST } from '@cornerpost/contracts';
+import { formatCount, MAX_LABELS_PER_REQUEST } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { BottomActionBar, Button, ErrorBanner } from '@/components/core';
 import { useLabelBatchPrinting } from '@/hooks/useLabelPrinting';
 import type { LabelSelection } from '@/hooks/useLabelSelection';
 import type { ShipmentListState } from '@/hooks/useShipmentList';
-import { formatCount } from '@/lib/format';
 import { canPrintLabel } from '@/lib/shipmentLabels';
 
 interface PrintSelectionBarProps {

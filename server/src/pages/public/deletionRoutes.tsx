@@ -1,4 +1,4 @@
-import { codeSchema, contactSchema, HTTP_STATUS_BY_ERROR_CODE, type Contact } from '@cornerpost/contracts';
+import { codeSchema, contactSchema, formatCount, HTTP_STATUS_BY_ERROR_CODE, type Contact } from '@cornerpost/contracts';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import type { JSX } from 'hono/jsx/jsx-runtime';
@@ -15,11 +15,11 @@ import { sendPage } from './layout';
 
 const MAX_FORM_BYTES = 8000;
 
-function describeRefusal({ code, details: { triesLeft, retryAfter = 0 } }: DomainError): string {
+function describeRefusal({ code, details: { triesLeft = 0, retryAfter = 0 } }: DomainError): string {
   const waitTime = formatDistanceStrict(secondsToMilliseconds(retryAfter), 0, { roundingMethod: 'ceil' });
   switch (code) {
     case 'invalid_sign_in_code':
-      return `That code is wrong. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
+      return `That code is wrong. ${formatCount(triesLeft, 'try', 'tries')} left.`;
     case 'sign_in_code_expired':
       return 'That code has expired or was already used. Send a new code.';
     case 'sign_in_locked':
