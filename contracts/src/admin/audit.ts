@@ -4,7 +4,7 @@ import { ROLES } from '../schemas/users';
 import { createPageSchema } from './lists';
 
 /** Each action is named after the type of its target: the target of `point.created` is a point. */
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'point.created',
   'point.updated',
   'point.imported',

@@ -21,13 +21,13 @@ export interface OpeningPeriod {
 
 export type OpeningHours = Record<Weekday, OpeningPeriod[]>;
 
-export interface OpenState {
+interface OpenState {
   isOpen: boolean;
   /** The state with its next change, as in "Open until 20:30" or "Opens Monday 09:00". */
   description: string;
 }
 
-export interface HoursRow {
+interface HoursRow {
   weekdays: Weekday[];
   /** As in "Mon–Fri". */
   daysLabel: string;
@@ -115,7 +115,7 @@ export function getOpenState(hours: OpeningHours, now: LocalTime): OpenState {
   return { isOpen: isOpenAt(hours, now), description: describeNextChange(hours, now) };
 }
 
-export function formatPeriods(periods: OpeningPeriod[]): string {
+function formatPeriods(periods: OpeningPeriod[]): string {
   if (periods.some(({ opensAt, closesAt }) => opensAt === '00:00' && closesAt === '24:00')) {
     return '24 hours';
   }

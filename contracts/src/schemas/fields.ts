@@ -80,7 +80,6 @@ export const pageQuerySchema = z.object({
   cursor: idSchema.optional().describe('The nextCursor of the previous page.'),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
-export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const nextCursorSchema = z.string().nullable().describe('Null on the last page.');
 

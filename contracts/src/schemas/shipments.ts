@@ -15,7 +15,7 @@ import {
   trackingNoSchema,
 } from './fields';
 
-export const MAX_ORDER_REF_LENGTH = 40;
+const MAX_ORDER_REF_LENGTH = 40;
 export const MAX_LABELS_PER_REQUEST = 500;
 
 export const shipmentSchema = z
