@@ -2,4 +2,4 @@
 Error.stackTraceLimit = 10;
 
 // React reads the time for every component that it renders, and the preset's mock would record each call.
-performance.now = () => Date.now();
+performance.now = Date.now;

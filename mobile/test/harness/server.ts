@@ -1,15 +1,15 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
+import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
 
-// Forked at import, so that the server starts while Jest loads the app.
-const serverProcess = fork(path.join(__dirname, 'serverProcess.mts'), {
-  cwd: path.join(__dirname, '../../../server'),
-  execArgv: ['--import', 'tsx'],
-});
-const serverExited = once(serverProcess, 'exit');
+// Connected at import, so that serverProcess.mts starts this file's server while Jest loads the app.
+const socket = connect({ host: '127.0.0.1', port: process.env.SERVER_PROCESS_PORT, noDelay: true });
+const socketClosed = once(socket, 'close');
 const replyHandlers = [];
-serverProcess.on('message', (reply) => replyHandlers[reply.callId](reply));
+createInterface(socket).on('line', (line) => {
+  const reply = JSON.parse(line);
+  replyHandlers[reply.callId](reply);
+});
 
 /** Gives each account its HTTP methods and each Buffer its type again. */
 function restoreValue(_key, value) {
@@ -24,8 +24,8 @@ function restoreValue(_key, value) {
 async function callServer(name, args) {
   const { resultJson, errorStack } = await new Promise((resolve) => {
     const callId = replyHandlers.push(resolve) - 1;
-    serverExited.then(([exitCode]) => resolve({ errorStack: `The server process exited with code ${exitCode}` }));
-    serverProcess.send({ callId, name, argumentsJson: JSON.stringify(args) }, () => {});
+    socketClosed.then(() => resolve({ errorStack: 'The server process closed the connection' }));
+    socket.write(`${JSON.stringify({ callId, name, argumentsJson: JSON.stringify(args) })}\n`);
   });
   if (errorStack) {
     throw new Error(`server.${name} failed: ${errorStack}`);
@@ -48,6 +48,6 @@ export const server = new Proxy(
 beforeEach(() => server.setClock(new Date()));
 
 afterAll(async () => {
-  serverProcess.disconnect();
-  await serverExited;
+  socket.end();
+  await socketClosed;
 });

@@ -1,11 +1,13 @@
 // Runs the server's test harness outside Jest, whose module system cannot load it, and answers the calls of server.ts.
-import * as harness from '@cornerpost/server/test';
+// Each connection is one test file, with its own server and database. Each message is one line of JSON.
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 
-const serverStarted = harness.startTestServer();
-
-async function callFunction(name, argumentsJson) {
-  const server = await serverStarted;
-  const functions = {
+async function startServer() {
+  // Imported here, so that a run of unit tests does not wait for it.
+  const harness = await import('@cornerpost/server/test');
+  const server = await harness.startTestServer();
+  return {
     ...harness,
     ...server,
     getUrl: () => server.url,
@@ -14,19 +16,32 @@ async function callFunction(name, argumentsJson) {
     sendRequest: (token, method, ...args) => server.client.withToken(token)[method](...args),
     createJpeg: () => harness.createTestImage().jpeg().toBuffer(),
   };
-  const restoreAccount = (_key, value) =>
-    value?.token && value.user ? { ...server.client.withToken(value.token), ...value } : value;
-  return functions[name](...JSON.parse(argumentsJson, restoreAccount));
 }
 
-process.on('message', ({ callId, name, argumentsJson }) =>
-  callFunction(name, argumentsJson).then(
-    (result) => process.send({ callId, resultJson: JSON.stringify(result ?? null) }),
-    (error) => process.send({ callId, errorStack: error.stack }),
-  ),
-);
+async function callFunction(serverStarted, { name, argumentsJson }) {
+  const server = await serverStarted;
+  const restoreAccount = (_key, value) =>
+    value?.token && value.user ? { ...server.client.withToken(value.token), ...value } : value;
+  return JSON.stringify((await server[name](...JSON.parse(argumentsJson, restoreAccount))) ?? null);
+}
 
-process.on('disconnect', async () => {
-  await (await serverStarted).stop();
-  process.exit();
-});
+function handleConnection(socket) {
+  const serverStarted = startServer();
+  createInterface(socket).on('line', async (line) => {
+    const call = JSON.parse(line);
+    const reply = await callFunction(serverStarted, call).then(
+      (resultJson) => ({ resultJson }),
+      (error) => ({ errorStack: error.stack }),
+    );
+    socket.write(`${JSON.stringify({ callId: call.callId, ...reply })}\n`);
+  });
+  socket.on('end', async () => {
+    await (await serverStarted).stop();
+    socket.destroy();
+  });
+}
+
+const listener = createServer({ allowHalfOpen: true, noDelay: true }, handleConnection);
+listener.listen(0, '127.0.0.1', () => process.send(listener.address().port));
+
+process.on('disconnect', () => listener.close(() => process.exit()));
