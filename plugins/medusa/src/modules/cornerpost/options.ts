@@ -3,8 +3,15 @@ import { z } from '@medusajs/framework/zod';
 
 const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+function isSecureUrl(url: string): boolean {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || LOOPBACK_HOSTNAMES.includes(hostname);
+}
+
 const optionsSchema = z.object({
-  apiUrl: baseUrlSchema,
+  apiUrl: baseUrlSchema.refine(isSecureUrl, 'Expected https or a loopback host, because each request carries apiKey'),
   apiKey: z.string().trim().startsWith('cpk_'),
   webhookSecret: z.string().trim().startsWith('whsec_'),
   backendUrl: baseUrlSchema,

@@ -6,5 +6,6 @@ import type { CornerpostService } from '../../../../../modules/cornerpost/servic
 export async function GET(request: AuthenticatedMedusaRequest, response: MedusaResponse): Promise<void> {
   const cornerpost = request.scope.resolve<CornerpostService>(CORNERPOST_MODULE);
   const pdf = await cornerpost.downloadLabel(String(request.params.trackingNo));
-  response.type('application/pdf').send(pdf);
+  // The label names the customer, and a proxy may cache a response that only a cookie protects.
+  response.set('Cache-Control', 'no-store').type('application/pdf').send(pdf);
 }

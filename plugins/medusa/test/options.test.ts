@@ -1,0 +1,17 @@
+import { parseOptions } from '../src/modules/cornerpost/options';
+
+function buildOptions(apiUrl) {
+  return { apiUrl, apiKey: 'cpk_test', webhookSecret: 'whsec_test', backendUrl: 'https://store.example' };
+}
+
+test('refuses an apiUrl that would carry the API key unencrypted', () => {
+  expect(() => parseOptions(buildOptions('http://cornerpost.example'))).toThrow('Expected https');
+});
+
+test('names apiUrl when it has no scheme', () => {
+  expect(() => parseOptions(buildOptions('cornerpost.example'))).toThrow('apiUrl');
+});
+
+test.each(['https://cornerpost.example', 'http://localhost:3000'])('accepts the apiUrl %s', (apiUrl) => {
+  expect(parseOptions(buildOptions(apiUrl))).toMatchObject({ apiUrl });
+});
