@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createPoint, createScatteredPoints, createViewport } from '../test/factories';
 import { getExpansionZoom, listPins } from './pins';
-import { MAX_ZOOM } from './viewport';
+import { MAX_ZOOM, projectToScreen } from './viewport';
 
 test('the pins of a view count every point once', () => {
   const pins = listPins(createScatteredPoints(2000), createViewport({ zoom: 7 }));
@@ -15,6 +15,17 @@ test.each([9, 10, 11, 12])('a desktop view of 10,000 points has at most 150 pins
   const pins = listPins(points, createViewport({ zoom, width: 1920, height: 1080 }), points[0]);
 
   expect(pins.length).toBeLessThanOrEqual(150);
+});
+
+test('no cluster covers another', () => {
+  const viewport = createViewport({ zoom: 7 });
+
+  const positions = listPins(createScatteredPoints(2000), viewport).map((pin) => projectToScreen(viewport, pin));
+
+  const distances = positions.flatMap((a, index) =>
+    positions.slice(0, index).map((b) => Math.hypot(a.x - b.x, a.y - b.y)),
+  );
+  expect(Math.min(...distances)).toBeGreaterThanOrEqual(38);
 });
 
 test('a cluster splits at its expansion zoom', () => {

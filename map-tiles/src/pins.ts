@@ -8,11 +8,19 @@ import {
   type PointPin,
 } from './clusters';
 import type { Box } from './labels';
-import { getMetersPerPixel, MAX_ZOOM, projectToScreen, unprojectFromScreen, type Viewport } from './viewport';
+import {
+  getMetersPerPixel,
+  MAX_ZOOM,
+  type Position,
+  projectToScreen,
+  unprojectFromScreen,
+  type Viewport,
+} from './viewport';
 
 /** The side of a pin's touch target. */
 export const PIN_SIZE_PIXELS = 44;
 
+const CLUSTER_DIAMETER_PIXELS = 38;
 const MAX_PIN_COUNT = 150;
 const CLUSTER_ZOOM_STEP = 0.25;
 // Farther out, a highlighted point stays in its cluster.
@@ -35,6 +43,43 @@ function spreadCluster(cluster: ClusterPin, viewport: Viewport): PointPin[] {
   });
 }
 
+function getPointCount(pin: Pin): number {
+  return pin.type === 'cluster' ? pin.pointCount : 1;
+}
+
+function listPinPoints(pin: Pin): Point[] {
+  return pin.type === 'cluster' ? pin.listPoints() : [pin.point];
+}
+
+/** Returns a cluster of both pins' points, at the position of `pin`. */
+function mergePins(pin: Pin, other: Pin): ClusterPin {
+  return {
+    type: 'cluster',
+    key: `${pin.key}+${other.key}`,
+    lat: pin.lat,
+    lon: pin.lon,
+    pointCount: getPointCount(pin) + getPointCount(other),
+    listPoints: () => listPinPoints(pin).concat(listPinPoints(other)),
+  };
+}
+
+/** Clusters stand at their centroids, which can be closer than their diameter. The larger one keeps its position. */
+function mergeOverlappingPins(pins: Pin[], viewport: Viewport): Pin[] {
+  const positionedPins: (Position & { pin: Pin })[] = [];
+  for (const pin of [...pins].sort((a, b) => getPointCount(b) - getPointCount(a))) {
+    const { x, y } = projectToScreen(viewport, pin);
+    const overlapped = positionedPins.find(
+      (other) => (other.x - x) ** 2 + (other.y - y) ** 2 < CLUSTER_DIAMETER_PIXELS ** 2,
+    );
+    if (overlapped) {
+      overlapped.pin = mergePins(overlapped.pin, pin);
+    } else {
+      positionedPins.push({ x, y, pin });
+    }
+  }
+  return positionedPins.map(({ pin }) => pin);
+}
+
 function listClusteredPins(points: Point[], viewport: Viewport, maxCount: number): Pin[] {
   let zoom = Math.floor(viewport.zoom / CLUSTER_ZOOM_STEP) * CLUSTER_ZOOM_STEP;
   let pins = clusterPoints(points, viewport, zoom);
@@ -45,7 +90,7 @@ function listClusteredPins(points: Point[], viewport: Viewport, maxCount: number
     zoom -= 2 * CLUSTER_ZOOM_STEP;
     pins = clusterPoints(points, viewport, zoom);
   }
-  return pins;
+  return mergeOverlappingPins(pins, viewport);
 }
 
 /** Returns `pin`, moved away from `obstacle` as far as two pins need in order not to overlap. */

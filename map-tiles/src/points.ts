@@ -1,5 +1,6 @@
 import {
   type Coordinates,
+  formatCount,
   getDistanceMeters,
   getLocalTime,
   isOpenAt,
@@ -47,5 +48,5 @@ export function listOpenPoints(points: Point[], now: Date): Point[] {
 
 /** Formats as "1 point" or "12 points". */
 export function formatPointCount(pointCount: number): string {
-  return pointCount === 1 ? '1 point' : `${pointCount} points`;
+  return formatCount(pointCount, 'point');
 }
