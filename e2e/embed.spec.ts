@@ -12,7 +12,13 @@ let malagaPoint;
 test.beforeAll(async () => {
   server = await startProductionServer();
   checkout = await startCheckoutServer({ port: 0, serverUrl: server.url });
-  malagaPoint = await server.createPoint({ name: 'Farmacia Larios', city: 'Málaga', lat: 36.7196, lon: -4.4216 });
+  malagaPoint = await server.createPoint({
+    name: 'Farmacia Larios',
+    address: 'Calle Marqués de Larios 4',
+    city: 'Málaga',
+    lat: 36.7196,
+    lon: -4.4216,
+  });
   await server.createPoint({ name: 'Papelería Girona' });
   await server.createPoint({ name: MARKUP_NAME, lat: 41.4 });
 });
@@ -28,6 +34,11 @@ async function openModal(page) {
 async function choosePoint(map, name) {
   await map.getByRole('button', { name }).click();
   await map.getByRole('button', { name: 'Choose this point' }).click();
+}
+
+/** Sends no keyup: Playwright can wait forever for one whose frame the keydown has removed. */
+function pressClosingKey(page, key) {
+  return page.keyboard.down(key);
 }
 
 test('the modal hands the chosen point to the host page and closes', async ({ page }) => {
@@ -61,17 +72,19 @@ test('a point can be chosen with the keyboard alone', async ({ page }) => {
   await expect(page.frameLocator('iframe').getByRole('combobox')).toBeFocused();
 
   await page.keyboard.type('malaga');
-  for (const key of ['Enter', 'Tab', 'Enter', 'Tab', 'Tab', 'Enter']) {
+  for (const key of ['Enter', 'Tab', 'Enter', 'Tab', 'Tab']) {
     await page.keyboard.press(key);
   }
+  await pressClosingKey(page, 'Enter');
 
   await expect(page.locator('[name=pointId]')).toHaveValue(malagaPoint.id);
 });
 
 test('Escape closes the modal and returns the focus to its button, which opens it again', async ({ page }) => {
   const map = await openModal(page);
+  await expect(map.getByRole('combobox')).toBeFocused();
 
-  await map.getByRole('combobox').press('Escape');
+  await pressClosingKey(page, 'Escape');
   await expect(page.getByRole('button', { name: 'Choose a pickup point' })).toBeFocused();
   await page.keyboard.press('Enter');
 
@@ -86,6 +99,29 @@ test('a cluster opens into pins, and a pin shows the hours of its point', async 
 
   await expect(map.getByRole('heading', { name: 'Papelería Girona' })).toBeVisible();
   await expect(map.getByRole('row', { name: 'Sat–Sun Closed' })).toBeVisible();
+});
+
+test('the search finds a point by its street', async ({ page }) => {
+  const map = await openModal(page);
+
+  await map.getByRole('combobox').fill('marques de larios');
+  await page.keyboard.press('Enter');
+
+  await expect(map.getByRole('heading', { name: 'Farmacia Larios' })).toBeFocused();
+});
+
+test('the wheel scrolls the host page over an inline map', async ({ page }) => {
+  await page.goto(checkout.url);
+  await page.getByRole('checkbox').check();
+  await page
+    .frameLocator('iframe')
+    .getByRole('region', { name: 'Map' })
+    .hover({ position: { x: 20, y: 20 } });
+  const initialScrollY = await page.evaluate(() => scrollY);
+
+  await page.mouse.wheel(0, 100);
+
+  await expect.poll(() => page.evaluate(() => scrollY)).toBeGreaterThan(initialScrollY);
 });
 
 test('Cornerpost.openMap starts in the given city and resolves to null when closed', async ({ page }) => {

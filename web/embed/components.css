@@ -75,32 +75,33 @@
   position: absolute;
   z-index: 1;
   inset: 50px 0 auto;
-  max-height: calc(100dvh - 124px);
-  overflow-y: auto;
+  overflow: hidden;
   border: var(--border);
   border-radius: 12px;
   background: var(--raised);
   box-shadow: 0 12px 32px rgb(0 0 0 / 50%);
 }
 
-#city-options li,
+#search-options {
+  max-height: calc(100dvh - 124px);
+  overflow-y: auto;
+}
+
+#search-options li,
 #search-status:not(:empty) {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
+  display: grid;
+  align-content: center;
   min-height: 44px;
   padding: 8px 14px;
 }
 
-#city-options li:is(:hover, [aria-selected='true']) {
+#search-options li:is(:hover, [aria-selected='true']) {
   background: var(--raisedHigh);
   color: var(--selection);
   cursor: pointer;
 }
 
-#city-options span {
-  flex: none;
+#search-options span {
   color: var(--secondaryText);
   font-size: 0.75rem;
 }

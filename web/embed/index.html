@@ -21,17 +21,17 @@
           <input
             id="search-input"
             role="combobox"
-            aria-label="Search by city"
+            aria-label="Search by city, street or shop"
             aria-autocomplete="list"
-            aria-controls="city-options"
+            aria-controls="search-options"
             aria-expanded="false"
-            placeholder="Search by city"
+            placeholder="Search by city, street or shop"
             autocomplete="off"
             spellcheck="false"
             enterkeyhint="search"
           />
           <div id="search-popup" hidden>
-            <ul id="city-options" role="listbox" aria-label="Cities"></ul>
+            <ul id="search-options" role="listbox" aria-label="Cities and points" tabindex="-1"></ul>
             <p id="search-status" role="status"></p>
           </div>
         </search>

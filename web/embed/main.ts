@@ -6,10 +6,10 @@ import { setPaletteVariables } from '../map/paletteVariables';
 import { getElement } from './dom';
 import { postToHost } from './host';
 
-const POINTS_TIMEOUT_MILLISECONDS = 30_000;
+const POINTS_TIMEOUT_MS = 30_000;
 
 async function fetchPoints(): Promise<Point[]> {
-  const response = await fetch('/points', { signal: AbortSignal.timeout(POINTS_TIMEOUT_MILLISECONDS) });
+  const response = await fetch('/points', { signal: AbortSignal.timeout(POINTS_TIMEOUT_MS) });
   if (!response.ok) {
     throw new Error(`GET /points returned status ${response.status}`);
   }

@@ -10,12 +10,12 @@ import {
 } from '@cornerpost/map-tiles';
 import { createBaseMap } from '../map/baseMap';
 import { getViewport, showBounds } from '../map/viewport';
-import { startCitySearch } from './citySearch';
 import { getElement } from './dom';
-import { initialCityName, postToHost } from './host';
+import { initialCityName, isModal, postToHost } from './host';
 import { createPinLayer } from './pinLayer';
 import { renderPointDetail } from './pointDetail';
 import { focusPointRow, renderPointList } from './pointList';
+import { startSearch } from './search';
 
 // From this zoom on, the map already shows where in its city a point is.
 const CITY_ZOOM = 11;
@@ -26,7 +26,8 @@ export function startPicker(points: Point[]): void {
 
   let selectedPoint: Point | null = null;
   let chosenPoint: Point | null = null;
-  const map = createBaseMap(getElement('map'));
+  // Over an inline map, the wheel keeps scrolling the checkout.
+  const map = createBaseMap(getElement('map'), { scrollWheelZoom: isModal });
   const pinLayer = createPinLayer(map, points, selectPoint);
 
   function renderPicker(): void {
@@ -42,7 +43,7 @@ export function startPicker(points: Point[]): void {
 
   function selectPoint(point: Point): void {
     selectedPoint = point;
-    if (map.getZoom() < CITY_ZOOM) {
+    if (map.getZoom() < CITY_ZOOM || !map.getBounds().contains([point.lat, point.lon])) {
       showBounds(map, getBoundsAround(point));
     }
     renderPicker();
@@ -68,7 +69,13 @@ export function startPicker(points: Point[]): void {
     }
   });
   map.on('moveend', renderPicker);
-  startCitySearch(points, showCity);
+  startSearch(points, {
+    onSelectCity(city) {
+      showCity(city);
+      getElement('list-title').focus();
+    },
+    onSelectPoint: selectPoint,
+  });
 
   const [initialCity] = searchCities(TILESET, points, initialCityName);
   if (initialCity) {

@@ -1,4 +1,11 @@
-import { getLocalTime, getOpenState, getWeekday, listHoursRows, type Point } from '@cornerpost/contracts';
+import {
+  formatAddress,
+  getLocalTime,
+  getOpenState,
+  getWeekday,
+  listHoursRows,
+  type Point,
+} from '@cornerpost/contracts';
 import { createElement, getElement } from './dom';
 
 export function renderPointDetail(point: Point, isChosen: boolean): void {
@@ -14,7 +21,7 @@ export function renderPointDetail(point: Point, isChosen: boolean): void {
   );
 
   getElement('detail-name').textContent = point.name;
-  getElement('detail-address').textContent = `${point.address}, ${point.city}`;
+  getElement('detail-address').textContent = formatAddress(point);
   getElement('detail-state').textContent = description;
   getElement('detail-state').classList.toggle('open', isOpen);
   getElement('detail-hours').replaceChildren(...hoursRows);

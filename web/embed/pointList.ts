@@ -1,4 +1,4 @@
-import { getLocalTime, getOpenState, type Point } from '@cornerpost/contracts';
+import { formatAddress, getLocalTime, getOpenState, type Point } from '@cornerpost/contracts';
 import { formatPointCount } from '@cornerpost/map-tiles';
 import { createElement, createPointIcon, getElement } from './dom';
 
@@ -10,7 +10,7 @@ function createRow(point: Point, onSelect: (point: Point) => void): HTMLElement 
     'span',
     { className: 'row-text' },
     createElement('strong', {}, point.name),
-    createElement('span', {}, `${point.address}, ${point.city}`),
+    createElement('span', {}, formatAddress(point)),
     createElement('span', { className: isOpen ? 'open-state open' : 'open-state' }, description),
   );
   const button = createElement('button', { type: 'button', id: `row-${point.id}` }, createPointIcon(), text);

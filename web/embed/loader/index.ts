@@ -13,6 +13,7 @@ function publishPoint(sourceElement: HTMLElement, point: Point): void {
     for (const field of scope.querySelectorAll(`[data-cornerpost-field="${fieldName}"]`)) {
       if (field instanceof HTMLInputElement) {
         field.value = point[fieldName];
+        field.dispatchEvent(new Event('input', { bubbles: true }));
         field.dispatchEvent(new Event('change', { bubbles: true }));
       } else {
         field.textContent = point[fieldName];
