@@ -92,8 +92,9 @@ async function setUpPoint(page, operatorContact) {
   await clickButton(page, 'Copy Monday to Tue–Fri');
   await page.getByRole('group', { name: 'Map' }).click();
   await expectAccessible(page);
-  await clickButton(page, 'Save point');
-  await expect(getPanel(page, 'Opening hours')).toContainText('Mon–Fri09:00–14:30');
+  await fillFields(page, { 'Friday closes': '13' });
+  await page.keyboard.press('Enter');
+  await expect(getPanel(page, 'Opening hours')).toContainText('Mon–Thu09:00–14:30Fri09:00–13:00');
   await expect(getPanel(page, 'Position')).toContainText(/41\.\d+, 2\.\d+/);
 
   await clickButton(page, 'Add lockers');
@@ -167,6 +168,33 @@ test('imports a CSV file after matching its columns and naming its bad row', asy
   await clickLink(page, 'See the points');
 
   await expect(page.getByRole('row', { name: 'Sol Mayor 1 Madrid' })).toBeVisible();
+});
+
+test.describe('the point form', () => {
+  test.beforeEach(async ({ page, server }) => {
+    const point = await server.createPoint();
+    await openAsAdmin(page, server, `points/${point.id}/edit`);
+  });
+
+  test('shows a failed save while it is scrolled to its end', async ({ page }) => {
+    await page.route('**/admin/points/*', (route) =>
+      route.request().method() === 'PATCH' ? route.abort() : route.continue(),
+    );
+
+    await page.getByLabel('Friday closes').last().press('Enter');
+
+    await expect(page.getByText('Cannot reach the server.')).toBeInViewport();
+  });
+
+  test('splits a pasted pair of coordinates', async ({ page, context }) => {
+    await context.grantPermissions(['clipboard-write']);
+    await page.evaluate(() => navigator.clipboard.writeText('36.7196012, -4.4216034'));
+
+    await page.getByLabel('Latitude').press('ControlOrMeta+V');
+
+    await expect(page.getByLabel('Latitude')).toHaveValue('36.71960');
+    await expect(page.getByLabel('Longitude')).toHaveValue('-4.42160');
+  });
 });
 
 test('corrects the contact of a parcel whose notice failed', async ({ page, server }) => {

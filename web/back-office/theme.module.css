@@ -23,8 +23,12 @@ input:focus-visible + .chip {
   line-height: 1.4;
 }
 
-.cell {
-  max-width: 18rem;
+:is(.columnLabel, .cell):first-child {
+  padding-left: 20px;
+}
+
+:is(.columnLabel, .cell):last-child {
+  padding-right: 20px;
 }
 
 .input {

@@ -108,7 +108,7 @@ export const theme = createTheme({
     }),
     Radio: Radio.extend({ classNames: { radio: classes.choice } }),
     Table: Table.extend({
-      defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 20, borderColor: 'var(--divider)' },
+      defaultProps: { verticalSpacing: 'sm', horizontalSpacing: 'sm', borderColor: 'var(--divider)' },
       classNames: { th: classes.columnLabel, td: classes.cell },
     }),
   },

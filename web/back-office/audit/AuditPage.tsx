@@ -39,7 +39,7 @@ const COLUMNS: Column<AuditEntry>[] = [
     header: 'By',
     renderCell: ({ actorUserId, actorName }) => (actorUserId ? (actorName ?? DELETED_ACCOUNT_LABEL) : 'Command line'),
   },
-  { header: 'When', width: 190, align: 'right', renderCell: ({ at }) => formatTimestamp(at) },
+  { header: 'When', width: 175, align: 'right', renderCell: ({ at }) => formatTimestamp(at) },
 ];
 
 export function AuditPage(): ReactNode {

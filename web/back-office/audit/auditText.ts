@@ -1,5 +1,6 @@
+import { formatCount } from '@cornerpost/contracts';
 import { POINT_FIELD_LABELS, type AuditAction, type AuditDetails } from '@cornerpost/contracts/admin';
-import { formatCount, ROLE_LABELS } from '../lib/format';
+import { ROLE_LABELS } from '../lib/format';
 
 export const ACTION_LABELS: Record<AuditAction, string> = {
   'point.created': 'Point created',

@@ -8,7 +8,7 @@ export function Favicon(): ReactNode {
   return <link rel="icon" href={`data:image/svg+xml,${encodeURIComponent(FAVICON_SVG)}`} />;
 }
 
-export function Brand(): ReactNode {
+export function Brand({ nameClassName }: { nameClassName?: string }): ReactNode {
   return (
     <Group gap="sm" wrap="nowrap">
       <ThemeIcon variant="light" color={PALETTE.selection} size={42} radius={13}>
@@ -16,7 +16,7 @@ export function Brand(): ReactNode {
           <path d={LOGO_PATH} />
         </svg>
       </ThemeIcon>
-      <div>
+      <div className={nameClassName}>
         <Text fz="lg" fw={800} lh={1.2}>
           Cornerpost
         </Text>

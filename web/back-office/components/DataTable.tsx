@@ -4,10 +4,14 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import classes from './DataTable.module.css';
 
+// In a narrower window, a table with headers scrolls sideways.
+const MIN_TABLE_WIDTH_PIXELS = 820;
+
 export interface Column<Row> {
   header: string;
   renderCell: (row: Row) => ReactNode;
-  width?: number;
+  /** The columns without a width share the rest equally. */
+  width?: number | `${number}%`;
   align?: 'right';
 }
 
@@ -33,8 +37,13 @@ export function DataTable<Row extends { id: string | number }>({
     </Table.Tr>
   );
   return (
-    <Table.ScrollContainer type="native" minWidth={0}>
-      <Table>
+    <Table.ScrollContainer type="native" minWidth={hidesHeaders ? 0 : MIN_TABLE_WIDTH_PIXELS}>
+      <Table layout="fixed">
+        <colgroup>
+          {columns.map(({ header, width }) => (
+            <col key={header} style={{ width }} />
+          ))}
+        </colgroup>
         {hidesHeaders ? (
           <VisuallyHidden component="thead">{headerRow}</VisuallyHidden>
         ) : (
@@ -43,8 +52,8 @@ export function DataTable<Row extends { id: string | number }>({
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={row.id} className={classes.row}>
-              {columns.map(({ header, renderCell, width, align }) => (
-                <Table.Td key={header} w={width} ta={align}>
+              {columns.map(({ header, renderCell, align }) => (
+                <Table.Td key={header} ta={align}>
                   {renderCell(row)}
                 </Table.Td>
               ))}

@@ -32,7 +32,7 @@ export function PageLayout({ title, subtitle, badges, parentPath, actions, child
   return (
     <Stack gap="md">
       <Group justify="space-between" mb="xs">
-        <Group wrap="nowrap" miw={0} flex="1 1 20rem">
+        <Group wrap="nowrap" miw={0} flex="auto">
           {parentPath && <BackButton parentPath={parentPath} />}
           <Box miw={0}>
             <Group gap="sm">

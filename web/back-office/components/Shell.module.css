@@ -63,6 +63,33 @@
   padding: 32px 32px 48px;
 }
 
+/* On a small laptop or a tablet, a navigation rail leaves the width to the tables. */
+@media (62em <= width < 75em) {
+  .shell {
+    grid-template-columns: 5.5rem minmax(0, 1fr);
+  }
+
+  .sidebar {
+    align-items: center;
+    padding-inline: 4px;
+  }
+
+  .link {
+    flex-direction: column;
+    gap: 2px;
+    padding: 8px 6px;
+    font-size: 0.6875rem;
+  }
+
+  .hiddenInRail {
+    display: none;
+  }
+
+  .main {
+    padding-inline: 24px;
+  }
+}
+
 @media (width < 62em) {
   .shell {
     display: block;

@@ -35,7 +35,7 @@ export function Shell({ session }: { session: AdminSession }): ReactNode {
         <a href="#page-title" className={classes.skipLink}>
           Skip to content
         </a>
-        <Brand />
+        <Brand nameClassName={classes.hiddenInRail} />
         <nav className={classes.navigation}>
           {SECTIONS.map(({ path, label, icon }) => (
             <NavLink key={path} to={path} className={classes.link}>
@@ -45,7 +45,7 @@ export function Shell({ session }: { session: AdminSession }): ReactNode {
           ))}
         </nav>
         <Group gap="xs" justify="space-between" wrap="nowrap">
-          <Text fz="xs" c="dimmed" truncate>
+          <Text fz="xs" c="dimmed" truncate className={classes.hiddenInRail}>
             {formatMainContact(session.user)}
           </Text>
           <Tooltip label="Sign out">

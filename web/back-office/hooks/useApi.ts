@@ -42,5 +42,7 @@ export function useApiMutation<Result, Input = void>(
       await queryClient.invalidateQueries();
       showSuccessSnackbar(successMessage);
     },
+    // A refusal often means that the screen is out of date, and a timeout can follow a commit.
+    onError: () => void queryClient.invalidateQueries(),
   });
 }

@@ -1,8 +1,7 @@
-import type { ErrorCode } from '@cornerpost/contracts';
+import { formatCount, type ErrorCode } from '@cornerpost/contracts';
 import { ADMIN_SIGN_IN_MAX_AGE_HOURS, CsvError } from '@cornerpost/contracts/admin';
 import axios from 'axios';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatCount } from './format';
 import { getErrorResponse } from './http';
 
 export const TEXT_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {

@@ -23,11 +23,6 @@ export function formatNumber(value: number): string {
   return value.toLocaleString('en');
 }
 
-/** Formats as "1 point" or "1,200 points". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}
-
 export function formatTimestamp(instant: string | Date): string {
   return format(instant, 'd MMM yyyy, HH:mm');
 }

@@ -23,6 +23,7 @@ export function ApiKeysPanel({ merchantId }: { merchantId: string }): ReactNode 
     },
     {
       header: 'Actions',
+      width: 130,
       align: 'right',
       renderCell: (apiKey) => (
         <SmallButton color={PALETTE.dangerText} onClick={() => setKeyToRevoke(apiKey)}>

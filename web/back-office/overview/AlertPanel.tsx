@@ -1,4 +1,4 @@
-import { getAgeDays, PALETTE } from '@cornerpost/contracts';
+import { formatCount, getAgeDays, PALETTE } from '@cornerpost/contracts';
 import type { ShipmentAlert, ShipmentSample, ShipmentSummary } from '@cornerpost/contracts/admin';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -8,7 +8,7 @@ import { DataTable, TitleCell, type Column } from '../components/DataTable';
 import { EmptyMessage } from '../components/Feedback';
 import { Icon } from '../components/Icon';
 import { Panel } from '../components/Panel';
-import { ALERT_LABELS, formatCount, formatNumber } from '../lib/format';
+import { ALERT_LABELS, formatNumber } from '../lib/format';
 
 const PARCEL_COLUMN: Column<ShipmentSummary> = {
   header: 'Parcel',
@@ -24,7 +24,12 @@ const DETAIL_COLUMNS: Record<ShipmentAlert, Column<ShipmentSummary>> = {
     width: 110,
     renderCell: ({ readyAt }) => readyAt && formatCount(getAgeDays(new Date(readyAt), new Date()), 'day'),
   },
-  notice_failed: { header: 'Status', align: 'right', renderCell: ({ status }) => <StatusBadge status={status} /> },
+  notice_failed: {
+    header: 'Status',
+    width: 125,
+    align: 'right',
+    renderCell: ({ status }) => <StatusBadge status={status} />,
+  },
 };
 
 interface AlertPanelProps {

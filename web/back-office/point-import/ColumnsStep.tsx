@@ -1,3 +1,4 @@
+import { formatCount } from '@cornerpost/contracts';
 import {
   OSM_HOURS_EXAMPLE,
   POINT_CSV_FIELDS,
@@ -13,7 +14,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorBanner } from '../components/Feedback';
 import { Panel } from '../components/Panel';
-import { formatCount } from '../lib/format';
 import { TimezoneField } from '../points/TimezoneField';
 import { guessMapping, omitEmptyValues, validateMapping } from './columnMapping';
 import { previewImport, type CsvFile } from './importRequests';

@@ -1,4 +1,4 @@
-import { PALETTE } from '@cornerpost/contracts';
+import { formatCount, PALETTE } from '@cornerpost/contracts';
 import type { CsvTable, PointImportInput, PointImportResult } from '@cornerpost/contracts/admin';
 import { Button, Group, Progress, Stack, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { EmptyMessage, ErrorBanner } from '../components/Feedback';
 import { LeaveGuard } from '../components/LeaveGuard';
 import { Panel } from '../components/Panel';
 import { useApiMutation } from '../hooks/useApi';
-import { formatCount, formatNumber } from '../lib/format';
+import { formatNumber } from '../lib/format';
 import { importRows } from './importRequests';
 import { RowErrorsPanel } from './RowErrorsPanel';
 import { SamplePanel } from './SamplePanel';

@@ -1,3 +1,4 @@
+import { formatAddress } from '@cornerpost/contracts';
 import {
   createPointRowParser,
   formatOsmHours,
@@ -17,10 +18,10 @@ const COLUMNS: Column<ImportedPoint & { id: number }>[] = [
   { header: 'Row', width: 110, renderCell: ({ id }) => <b>{id}</b> },
   {
     header: 'Point',
-    renderCell: ({ name, address, city }) => <TitleCell title={name} subtitle={`${address}, ${city}`} />,
+    renderCell: (point) => <TitleCell title={point.name} subtitle={formatAddress(point)} />,
   },
-  { header: 'Latitude', renderCell: ({ lat }) => lat },
-  { header: 'Longitude', renderCell: ({ lon }) => lon },
+  { header: 'Latitude', width: 130, renderCell: ({ lat }) => lat },
+  { header: 'Longitude', width: 130, renderCell: ({ lon }) => lon },
   {
     header: 'Hours',
     renderCell: ({ hours, timezone }) => <TitleCell title={formatOsmHours(hours)} subtitle={timezone} />,

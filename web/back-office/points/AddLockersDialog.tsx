@@ -1,11 +1,10 @@
-import { SIZES } from '@cornerpost/contracts';
+import { formatCount, SIZES } from '@cornerpost/contracts';
 import { lockerRangeSchema, type NewLocker } from '@cornerpost/contracts/admin';
 import { Group, Radio, TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FormDialog } from '../components/Dialogs';
 import { useApiMutation } from '../hooks/useApi';
 import { useSchemaForm } from '../hooks/useSchemaForm';
-import { formatCount } from '../lib/format';
 import { http } from '../lib/http';
 
 export function AddLockersDialog({ apiPath, onClose }: { apiPath: string; onClose: () => void }): ReactNode {

@@ -2,7 +2,7 @@ import { MAX_PERIODS_PER_DAY, WEEKDAY_NAMES, WEEKDAYS, type OpeningPeriod, type 
 import type { NewPoint, PointFormValues } from '@cornerpost/contracts/admin';
 import { ActionIcon, Group, Stack, Switch, Text, TextInput } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import type { ReactNode } from 'react';
+import type { ReactNode, SyntheticEvent } from 'react';
 import { SmallButton } from '../components/Buttons';
 import { Icon } from '../components/Icon';
 import { Panel } from '../components/Panel';
@@ -21,6 +21,10 @@ function completeTime(text: string): string {
 }
 
 function TimeField({ form, path, label }: FormProps & { path: string; label: string }): ReactNode {
+  function completeField({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
+    form.setFieldValue(path, completeTime(currentTarget.value));
+  }
+
   return (
     <TextInput
       aria-label={label}
@@ -28,7 +32,8 @@ function TimeField({ form, path, label }: FormProps & { path: string; label: str
       w={92}
       styles={{ input: { textAlign: 'center' } }}
       {...form.getInputProps(path)}
-      onBlur={(event) => form.setFieldValue(path, completeTime(event.currentTarget.value))}
+      onBlur={completeField}
+      onKeyDown={(event) => event.key === 'Enter' && completeField(event)}
     />
   );
 }

@@ -1,4 +1,3 @@
-import type { Coordinates } from '@cornerpost/contracts';
 import { pointFormSchema, type AdminPoint, type NewPoint, type PointFormValues } from '@cornerpost/contracts/admin';
 import { Button, Group, Stack, TextInput } from '@mantine/core';
 import type { FormErrors } from '@mantine/form';
@@ -11,11 +10,9 @@ import { Panel } from '../components/Panel';
 import { useApiMutation } from '../hooks/useApi';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { HoursEditor } from './HoursEditor';
-import { PositionMap } from './PositionMap';
+import classes from './PointForm.module.css';
+import { PositionEditor } from './PositionEditor';
 import { TimezoneField } from './TimezoneField';
-
-// Five decimals of a degree are about one metre.
-const COORDINATE_DECIMALS = 5;
 
 interface PointFormProps {
   title: string;
@@ -41,42 +38,11 @@ export function PointForm({ title, initialValues, savePoint, onSaved }: PointFor
     form.getInputNode(Object.keys(errors)[0] ?? '')?.focus();
   }
 
-  function setPosition({ lat, lon }: Coordinates): void {
-    form.setFieldValue('lat', lat.toFixed(COORDINATE_DECIMALS));
-    form.setFieldValue('lon', lon.toFixed(COORDINATE_DECIMALS));
-  }
-
-  const positionPanel = (
-    <Panel title="Position" subtitle="Click the map, or type the coordinates.">
-      <Stack>
-        <PositionMap
-          lat={pointFormSchema.shape.lat.safeParse(form.values.lat).data}
-          lon={pointFormSchema.shape.lon.safeParse(form.values.lon).data}
-          cityName={form.values.city}
-          height={420}
-          onPick={setPosition}
-        />
-        <Group grow align="start">
-          <TextInput label="Latitude" {...form.getInputProps('lat')} />
-          <TextInput label="Longitude" {...form.getInputProps('lon')} />
-        </Group>
-      </Stack>
-    </Panel>
-  );
   return (
     <>
       <form noValidate autoComplete="off" onSubmit={form.onSubmit(submitPoint, focusFirstError)}>
-        <PageLayout
-          title={title}
-          parentPath="/points"
-          actions={
-            <Button type="submit" leftSection={<Icon name="check" />} loading={save.isPending}>
-              Save point
-            </Button>
-          }
-        >
-          <ErrorBanner error={save.error} />
-          <SplitLayout aside={positionPanel}>
+        <PageLayout title={title} parentPath="/points">
+          <SplitLayout aside={<PositionEditor form={form} />}>
             <Panel title="Details">
               <Stack>
                 <TextInput label="Name" {...form.getInputProps('name')} />
@@ -89,6 +55,12 @@ export function PointForm({ title, initialValues, savePoint, onSaved }: PointFor
             </Panel>
             <HoursEditor form={form} />
           </SplitLayout>
+          <Group justify="end" className={classes.actionBar}>
+            <ErrorBanner error={save.error} />
+            <Button type="submit" leftSection={<Icon name="check" />} loading={save.isPending}>
+              Save point
+            </Button>
+          </Group>
         </PageLayout>
       </form>
       <LeaveGuard shouldAsk={() => form.isDirty()} warning="Your changes to this point are not saved." />

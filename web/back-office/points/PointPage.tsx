@@ -1,4 +1,4 @@
-import { listHoursRows } from '@cornerpost/contracts';
+import { formatAddress, listHoursRows } from '@cornerpost/contracts';
 import type { AdminPoint } from '@cornerpost/contracts/admin';
 import { Button } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -44,7 +44,7 @@ function PointDetail({ point }: { point: AdminPoint }): ReactNode {
   return (
     <PageLayout
       title={point.name}
-      subtitle={`${point.address}, ${point.city}`}
+      subtitle={formatAddress(point)}
       badges={<ActiveBadge isActive={point.active} />}
       parentPath="/points"
       actions={actions}

@@ -1,3 +1,4 @@
+import { formatCount } from '@cornerpost/contracts';
 import type { PointSummary, PointSummaryPage } from '@cornerpost/contracts/admin';
 import { Button, Group } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
@@ -14,7 +15,6 @@ import { showErrorSnackbar } from '../components/snackbar';
 import { useApiQuery } from '../hooks/useApi';
 import { useUrlFilters } from '../hooks/useUrlFilters';
 import { saveCsvFile } from '../lib/files';
-import { formatCount } from '../lib/format';
 import { http } from '../lib/http';
 import { OccupancyBar } from './OccupancyBar';
 
@@ -23,9 +23,9 @@ const COLUMNS: Column<PointSummary>[] = [
     header: 'Point',
     renderCell: ({ id, name, address }) => <TitleCell title={name} subtitle={address} to={`/points/${id}`} />,
   },
-  { header: 'City', width: 280, renderCell: ({ city }) => city },
-  { header: 'Lockers in use', width: 220, renderCell: (point) => <OccupancyBar {...point} /> },
-  { header: 'Status', width: 140, align: 'right', renderCell: ({ active }) => <ActiveBadge isActive={active} /> },
+  { header: 'City', width: '24%', renderCell: ({ city }) => city },
+  { header: 'Lockers in use', width: '20%', renderCell: (point) => <OccupancyBar {...point} /> },
+  { header: 'Status', width: 125, align: 'right', renderCell: ({ active }) => <ActiveBadge isActive={active} /> },
 ];
 
 export function PointsPage(): ReactNode {

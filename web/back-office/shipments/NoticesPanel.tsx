@@ -1,4 +1,4 @@
-import { PALETTE, type Notice, type NoticeChannel, type NoticeKind } from '@cornerpost/contracts';
+import { formatCount, PALETTE, type Notice, type NoticeChannel, type NoticeKind } from '@cornerpost/contracts';
 import type { ShipmentRecord } from '@cornerpost/contracts/admin';
 import { Badge, Group } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { IconTile, type IconName } from '../components/Icon';
 import { Panel } from '../components/Panel';
 import { showErrorSnackbar } from '../components/snackbar';
 import { useApiMutation } from '../hooks/useApi';
-import { formatCount, formatTimestamp } from '../lib/format';
+import { formatTimestamp } from '../lib/format';
 import { http } from '../lib/http';
 
 const KIND_LABELS: Record<NoticeKind, string> = {

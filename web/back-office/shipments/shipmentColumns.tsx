@@ -18,9 +18,14 @@ export const SHIPMENT_COLUMNS: Column<ShipmentSummary>[] = [
   },
   {
     header: 'Merchant',
+    width: '19%',
     renderCell: ({ merchantName, orderRef }) => <TitleCell title={merchantName} subtitle={orderRef} />,
   },
-  { header: 'Point', renderCell: ({ pointName, pointCity }) => <TitleCell title={pointName} subtitle={pointCity} /> },
-  { header: 'Created', width: 190, renderCell: ({ createdAt }) => formatTimestamp(createdAt) },
-  { header: 'Status', width: 140, align: 'right', renderCell: ({ status }) => <StatusBadge status={status} /> },
+  {
+    header: 'Point',
+    width: '22%',
+    renderCell: ({ pointName, pointCity }) => <TitleCell title={pointName} subtitle={pointCity} />,
+  },
+  { header: 'Created', width: 165, renderCell: ({ createdAt }) => formatTimestamp(createdAt) },
+  { header: 'Status', width: 125, align: 'right', renderCell: ({ status }) => <StatusBadge status={status} /> },
 ];

@@ -1,5 +1,5 @@
-import { MAX_NAME_LENGTH, type Page } from '@cornerpost/contracts';
-import { Combobox, Input, InputBase, useCombobox } from '@mantine/core';
+import { formatAddress, MAX_NAME_LENGTH, type Page } from '@cornerpost/contracts';
+import { Combobox, Input, InputBase, Text, useCombobox } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { TitleCell } from '../components/DataTable';
@@ -25,7 +25,12 @@ interface DirectorySelectProps {
 }
 
 function EntryName({ apiPath }: { apiPath: string }): ReactNode {
-  return useApiQuery<DirectoryEntry>(apiPath).data?.name ?? '…';
+  const { data: entry } = useApiQuery<DirectoryEntry>(apiPath);
+  return (
+    <Text span inherit truncate display="block">
+      {entry?.name ?? '…'}
+    </Text>
+  );
 }
 
 /** Chooses a point or a merchant by searching on the server. */
@@ -72,7 +77,7 @@ export function DirectorySelect({ label, apiPath, value, error, onChange }: Dire
         <Combobox.Options aria-label="Matches" mah={190} style={{ overflowY: 'auto' }}>
           {query.data?.items.map(({ id, name, address, city }) => (
             <Combobox.Option key={id} value={id}>
-              <TitleCell title={name} subtitle={address && `${address}, ${city}`} />
+              <TitleCell title={name} subtitle={address && city && formatAddress({ address, city })} />
             </Combobox.Option>
           ))}
         </Combobox.Options>

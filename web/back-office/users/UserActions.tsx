@@ -1,10 +1,11 @@
+import { formatCount } from '@cornerpost/contracts';
 import type { UserSummary } from '@cornerpost/contracts/admin';
 import { Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { SmallButton } from '../components/Buttons';
 import { ConfirmDialog } from '../components/Dialogs';
-import { formatCount, formatMainContact } from '../lib/format';
+import { formatMainContact } from '../lib/format';
 import { http } from '../lib/http';
 import { RolesDialog } from './RolesDialog';
 

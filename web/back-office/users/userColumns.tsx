@@ -51,8 +51,8 @@ function renderEmployers({ pointId, pointName, merchantId, merchantName }: UserS
 
 export const USER_COLUMNS = {
   identity: { header: 'User', renderCell: renderIdentity },
-  roles: { header: 'Roles', renderCell: renderRoles },
-  employers: { header: 'Works for', renderCell: renderEmployers },
-  sessions: { header: 'Sessions', align: 'right', renderCell: ({ sessionCount }) => sessionCount },
-  actions: { header: 'Actions', width: 280, align: 'right', renderCell: (user) => <UserActions user={user} /> },
+  roles: { header: 'Roles', width: '15%', renderCell: renderRoles },
+  employers: { header: 'Works for', width: '21%', renderCell: renderEmployers },
+  sessions: { header: 'Sessions', width: 90, align: 'right', renderCell: ({ sessionCount }) => sessionCount },
+  actions: { header: 'Actions', width: 250, align: 'right', renderCell: (user) => <UserActions user={user} /> },
 } satisfies Record<string, Column<UserSummary>>;
