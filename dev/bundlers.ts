@@ -1,10 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { LOOPBACK_ADDRESS, type DevSettings } from './settings';
 
-const EXPO_POLL_INTERVAL_MS = 250;
+const POLL_INTERVAL_MS = 250;
+const WEB_DIRECTORY = path.join(import.meta.dirname, '../web');
+const WEB_ENTRY_FILES = ['back-office/index.html', 'embed/index.html', 'embed.js'];
 
 function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
@@ -15,10 +18,17 @@ export function startWebBuilds(): ChildProcess[] {
   return ['vite.config.ts', 'vite.loader.config.ts'].map((configFile) =>
     // Both builds write to one directory, so neither may empty it.
     spawn('vite', ['build', '--watch', '--config', configFile, '--no-emptyOutDir', '--logLevel', 'warn'], {
-      cwd: path.join(import.meta.dirname, '../web'),
+      cwd: WEB_DIRECTORY,
       stdio: ['ignore', 'inherit', 'inherit'],
     }),
   );
+}
+
+/** Resolves once the API has web pages to serve. A new clone has none until the first build ends. */
+export async function waitForWebBuild(): Promise<void> {
+  while (!WEB_ENTRY_FILES.every((file) => existsSync(path.join(WEB_DIRECTORY, 'dist', file)))) {
+    await delay(POLL_INTERVAL_MS);
+  }
 }
 
 export function startExpo({ publicHost, listenAddress, expoPort, apiPort }: DevSettings): ChildProcess {
@@ -41,7 +51,7 @@ export function startExpo({ publicHost, listenAddress, expoPort, apiPort }: DevS
 /** Resolves once Expo answers requests or has exited. */
 export async function waitForExpo(expo: ChildProcess, port: number): Promise<void> {
   while (isRunning(expo) && !(await fetch(`http://${LOOPBACK_ADDRESS}:${port}/status`).catch(() => null))) {
-    await delay(EXPO_POLL_INTERVAL_MS);
+    await delay(POLL_INTERVAL_MS);
   }
 }
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { runCommand } from '@cornerpost/server/command';
 import { printBanner } from './banner';
-import { startExpo, startWebBuilds, stopBundler, waitForExpo } from './bundlers';
+import { startExpo, startWebBuilds, stopBundler, waitForExpo, waitForWebBuild } from './bundlers';
 import { startCheckoutServer } from './checkout/server';
 import { startInboxServer } from './inbox/server';
 import { startSmtpServer } from './inbox/smtpServer';
@@ -16,6 +16,7 @@ await runCommand(async () => {
     options: { 'skip-expo': { type: 'boolean' }, 'skip-web-build': { type: 'boolean' } },
   });
   const startsExpo = !flags['skip-expo'];
+  const buildsWeb = !flags['skip-web-build'];
   const settings = await loadDevSettings({ startsExpo });
 
   const inbox = createInbox();
@@ -28,7 +29,7 @@ await runCommand(async () => {
   const api = await startDevApi(settings, inbox);
 
   const expo = startsExpo ? startExpo(settings) : null;
-  const bundlers = [...(flags['skip-web-build'] ? [] : startWebBuilds()), ...(expo ? [expo] : [])];
+  const bundlers = [...(buildsWeb ? startWebBuilds() : []), ...(expo ? [expo] : [])];
   const stopRequested = Promise.race([
     // The listeners stay: npm forwards the Ctrl-C that this process has already received from the terminal.
     new Promise<number>((resolve) => process.on('SIGINT', () => resolve(0)).on('SIGTERM', () => resolve(0))),
@@ -36,10 +37,8 @@ await runCommand(async () => {
     api.jobsStopped.then(() => 1),
   ]);
 
-  if (expo) {
-    await Promise.race([waitForExpo(expo, settings.expoPort), stopRequested]);
-  }
-  await printBanner(settings, { startsExpo });
+  const bundlersReady = Promise.all([expo && waitForExpo(expo, settings.expoPort), buildsWeb && waitForWebBuild()]);
+  await Promise.race([bundlersReady.then(() => printBanner(settings, { startsExpo })), stopRequested]);
 
   const exitCode = await stopRequested;
   await Promise.all([...bundlers.map(stopBundler), api.stop(), checkout.close()]);

@@ -13,7 +13,7 @@ import type { Network } from './network';
 import type { ParcelAction, ParcelPlan } from './parcelPlans';
 import { pickCyclically } from './pickCyclically';
 
-// The walkthrough in docs/development.md stores a parcel in this locker.
+// The tour in README.md stores a parcel in this locker.
 const FREE_LOCKER_LABEL = 'A3';
 
 async function readPickupCode({ db, config }: Dependencies, shipmentId: string): Promise<string> {

@@ -17,9 +17,9 @@ const APPLICATION_DIRECTIVES = {
 };
 
 function serveBuildFile(headers: Record<string, string>, path?: string): MiddlewareHandler {
-  const serveFile = serveStatic({ root: WEB_BUILD_DIRECTORY, path });
   return async (c, next) => {
-    const response = await serveFile(c, next);
+    // Created per request: serveStatic prints an error if root is missing, and in development it is built after start-up.
+    const response = await serveStatic({ root: WEB_BUILD_DIRECTORY, path })(c, next);
     // Only a file that exists gets the headers: a 404 must not be cached.
     for (const [name, value] of Object.entries(headers)) {
       response?.headers?.set(name, value);
