@@ -49,6 +49,7 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/test/harness/globalSetup.js',
+  globalTeardown: '<rootDir>/test/harness/globalTeardown.js',
   // Jest's default leaves one core unused, which is half of a CI runner.
   maxWorkers: '100%',
   testTimeout: 120_000,

@@ -3,8 +3,6 @@ const path = require('node:path');
 
 /** Starts one server process for all test files, because loading the server's modules takes seconds. */
 module.exports = async function startServerProcess() {
-  // Watch mode calls this before every run.
-  globalThis.serverProcess?.kill();
   const serverProcess = fork(path.join(__dirname, 'serverProcess.mts'), {
     cwd: path.join(__dirname, '../../../server'),
     execArgv: ['--import', 'tsx'],
@@ -14,7 +12,4 @@ module.exports = async function startServerProcess() {
     serverProcess.once('message', resolve);
     serverProcess.once('exit', (exitCode) => reject(new Error(`The server process exited with code ${exitCode}`)));
   });
-  // The process exits when Jest does.
-  serverProcess.unref();
-  serverProcess.channel.unref();
 };
