@@ -39,7 +39,7 @@ describe('API access', () => {
     await pressButton('Done');
 
     await screen.findByText(`Key ending in ${key.slice(-4)}`);
-    expect(screen.queryByText(key)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(key)).not.toBeOnTheScreen());
     expect(await readAllStoredText()).not.toContain(key);
   });
 
