@@ -1,2 +1,0 @@
-DROP INDEX "notices_failed";--> statement-breakpoint
-CREATE INDEX "notices_failed" ON "notices" USING btree ("created_at") WHERE status = 'failed';
