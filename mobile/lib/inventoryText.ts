@@ -1,5 +1,4 @@
-import { formatCount, type Inventory } from '@cornerpost/contracts';
-import { formatRecipientName } from './shipmentText';
+import { formatCount, formatRecipientName, type Inventory } from '@cornerpost/contracts';
 
 export function formatAge(ageDays: number): string {
   return ageDays === 0 ? '<1 day' : formatCount(ageDays, 'day');

@@ -3,11 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-/** The name is null once the recipient's data is erased. */
-export function formatRecipientName(recipientName: string | null): string {
-  return recipientName ?? 'Name removed';
-}
-
 /** Formats as "M" or "M · ID required". */
 export function formatPackage({ size, requireId }: Shipment): string {
   return requireId ? `${size} · ID required` : size;

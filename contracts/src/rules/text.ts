@@ -35,3 +35,8 @@ export function getInitials(name: string): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
+
+/** The name is null once the recipient's data is erased. */
+export function formatRecipientName(recipientName: string | null): string {
+  return recipientName ?? 'Name removed';
+}

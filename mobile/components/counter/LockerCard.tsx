@@ -1,10 +1,9 @@
-import type { HandoverMatch } from '@cornerpost/contracts';
+import { formatRecipientName, type HandoverMatch } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Card } from '@/components/core';
 import { COLORS, SPACING } from '@/constants/design';
 import { joinDetails } from '@/lib/format';
-import { formatRecipientName } from '@/lib/shipmentText';
 
 /** The end of the tracking number is highlighted, for a quick comparison with the label. */
 const HIGHLIGHT_LENGTH = 3;

@@ -1,8 +1,7 @@
-import type { InventoryItem } from '@cornerpost/contracts';
+import { formatRecipientName, type InventoryItem } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { CompactRow, IconButton, InitialsCircle } from '@/components/core';
 import { COLORS } from '@/constants/design';
-import { formatRecipientName } from '@/lib/shipmentText';
 
 interface SelectedParcelProps {
   parcel: InventoryItem;

@@ -1,4 +1,4 @@
-import type { InventoryItem } from '@cornerpost/contracts';
+import { formatRecipientName, type InventoryItem } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, CompactRow, InitialsCircle } from '@/components/core';
@@ -6,7 +6,6 @@ import { COLORS, SPACING } from '@/constants/design';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { joinDetails } from '@/lib/format';
 import { formatAge } from '@/lib/inventoryText';
-import { formatRecipientName } from '@/lib/shipmentText';
 
 const BADGES = [
   { flag: 'isLocked', label: 'Locked', color: COLORS.dangerText },

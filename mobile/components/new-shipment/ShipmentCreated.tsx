@@ -1,4 +1,4 @@
-import type { Shipment } from '@cornerpost/contracts';
+import { formatRecipientName, type Shipment } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,7 +20,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLabelPrinting } from '@/hooks/useLabelPrinting';
-import { formatPackage, formatRecipientName, formatTrackingMessage } from '@/lib/shipmentText';
+import { formatPackage, formatTrackingMessage } from '@/lib/shipmentText';
 
 const TITLE = 'Shipment created';
 

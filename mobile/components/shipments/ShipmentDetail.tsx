@@ -1,4 +1,4 @@
-import { formatAddress, canTransition, formatPhone, type Shipment } from '@cornerpost/contracts';
+import { canTransition, formatAddress, formatPhone, formatRecipientName, type Shipment } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { CancelShipmentAction } from './CancelShipmentAction';
 import { RecipientInitials } from './RecipientInitials';
@@ -20,7 +20,7 @@ import { COLORS } from '@/constants/design';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useLabelPrinting } from '@/hooks/useLabelPrinting';
 import { canPrintLabel } from '@/lib/shipmentLabels';
-import { formatPackage, formatRecipientName, formatTrackingMessage } from '@/lib/shipmentText';
+import { formatPackage, formatTrackingMessage } from '@/lib/shipmentText';
 
 function formatContacts({ recipientEmail, recipientPhone }: Shipment): string {
   const contacts = [recipientEmail, recipientPhone && formatPhone(recipientPhone)].filter(Boolean);

@@ -1,4 +1,4 @@
-import { STATUS_LABELS, type Shipment } from '@cornerpost/contracts';
+import { formatRecipientName, STATUS_LABELS, type Shipment } from '@cornerpost/contracts';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { CompactRow, Icon, StatusBadge, Touchable } from '@/components/core';
 import { COLORS } from '@/constants/design';
 import { joinDetails } from '@/lib/format';
 import { canPrintLabel } from '@/lib/shipmentLabels';
-import { formatRecipientName } from '@/lib/shipmentText';
 
 function describeShipment({ recipientName, orderRef, pointName, status }: Shipment): string {
   return [formatRecipientName(recipientName), orderRef, pointName, STATUS_LABELS[status]].join(', ');

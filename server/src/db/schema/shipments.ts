@@ -91,9 +91,7 @@ export const shipments = pgTable(
       .where(sql`recipient_phone is not null`),
     // With merchantId, a small merchant's search skips the matches of the others.
     // Every search reads the whole pending list, so it is limited to 256 kB instead of 4 MB.
-    index()
-      .using('gin', table.merchantId, table.searchText.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 256 }),
+    index().using('gin', table.merchantId, table.searchText.op('gin_trgm_ops')).with({ gin_pending_list_limit: 256 }),
     foreignKey({
       name: 'shipments_locker_at_own_point',
       columns: [table.lockerId, table.pointId],

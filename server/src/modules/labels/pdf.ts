@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import { LOGO_PATH } from '@cornerpost/contracts';
+import { formatRecipientName, LOGO_PATH } from '@cornerpost/contracts';
 import pLimit from 'p-limit';
 import PDFDocument from 'pdfkit';
 import { drawCode128, drawQrCode } from './barcodes';
@@ -50,7 +50,7 @@ function drawDestination(pdf: PDFKit.PDFDocument, { pointName, pointAddress, poi
 }
 
 function drawParties(pdf: PDFKit.PDFDocument, { recipientName, merchantName, orderRef }: Label): void {
-  const name = recipientName ?? 'Name removed';
+  const name = formatRecipientName(recipientName);
   drawField(pdf, 'RECIPIENT', name, { ...FULL_WIDTH, y: 542, height: 84, weight: 'bold', fontSizes: [56, 44, 34, 23] });
   drawRule(pdf, 632);
   drawField(pdf, 'FROM', merchantName, { ...LEFT_COLUMN, y: 698, height: 84, weight: 'bold', fontSizes: [34, 23] });
