@@ -59,7 +59,7 @@ export function convertWorldToScreen(viewport: Viewport, { x, y }: Position): Po
   };
 }
 
-export function convertScreenToWorld(viewport: Viewport, { x, y }: Position): Position {
+function convertScreenToWorld(viewport: Viewport, { x, y }: Position): Position {
   const worldSize = getWorldSizePixels(viewport.zoom);
   return {
     x: viewport.x + (x - viewport.width / 2) / worldSize,

@@ -5,7 +5,7 @@ import { createFieldError, DomainError } from '../errors';
 import type { AppContext } from './context';
 
 /** Logs an unexpected error and replaces it with one that is safe to send. */
-export function toDomainError(error: Error, c: AppContext): DomainError {
+function toDomainError(error: Error, c: AppContext): DomainError {
   if (error instanceof DomainError) {
     return error;
   }

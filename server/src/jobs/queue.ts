@@ -23,7 +23,7 @@ export interface WhatsAppFailureJob {
 }
 
 /** The payload of each job. Payloads hold ids, never personal data. */
-export interface JobPayloads {
+interface JobPayloads {
   erase_expired_data: unknown;
   compact_counts: unknown;
   queue_reminders: unknown;

@@ -6,7 +6,7 @@ const NONCE_BYTES = 16;
 const PICKUP_TOKEN_BYTES = 18;
 
 /** What the database holds of a pickup code and link. Without the keys it reveals neither. */
-interface PickupSecrets {
+export interface PickupSecrets {
   pickupNonce: Buffer;
   pickupCodeHash: Buffer;
   pickupTokenHash: Buffer;
