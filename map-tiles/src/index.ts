@@ -1,4 +1,4 @@
-export { type Bounds, getBoundsAround, getEnclosingBounds } from './bounds';
+export { type Bounds, getBoundsAround } from './bounds';
 export { TILESET } from './bundledTileset';
 export type { Pin } from './clusters';
 export { type Box, layOutLabels, type PositionedLabel } from './labels';
