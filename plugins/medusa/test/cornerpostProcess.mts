@@ -24,7 +24,7 @@ const commands = {
     const { secret } = requireSuccess(
       await merchant.post('/webhook-endpoints', { url: `${backendUrl}/hooks/cornerpost` }),
     );
-    return { apiUrl: server.url, apiKey: key, webhookSecret: secret, backendUrl };
+    return { apiUrl: server.url, apiKey: key, webhookSecret: secret, backendUrl, hasWhatsAppConsent: true };
   },
   createPoint: () => server.createPoint(),
   async deactivatePoint({ id }) {

@@ -15,6 +15,8 @@ const optionsSchema = z.object({
   apiKey: z.string().trim().startsWith('cpk_'),
   webhookSecret: z.string().trim().startsWith('whsec_'),
   backendUrl: baseUrlSchema,
+  /** Cornerpost writes to a submitted phone number on WhatsApp, which Meta allows only after an opt-in. */
+  hasWhatsAppConsent: z.boolean().default(false),
 });
 export type PluginOptions = z.infer<typeof optionsSchema>;
 

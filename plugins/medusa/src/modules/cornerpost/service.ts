@@ -32,6 +32,10 @@ export class CornerpostService {
     this.options = parseOptions(options);
   }
 
+  get hasWhatsAppConsent(): boolean {
+    return this.options.hasWhatsAppConsent;
+  }
+
   async findActivePoint(pointId: string): Promise<Point | undefined> {
     const response = await this.sendRequest('/points', { headers: { 'If-None-Match': this.pointCache.etag } });
     if (response.status !== 304) {

@@ -13,13 +13,14 @@ function getInternationalPhone({ phone, country_code }: Partial<FulfillmentAddre
 export function buildNewShipment(
   order: Order,
   method: PickupMethodData,
+  hasWhatsAppConsent: boolean,
   address: Partial<FulfillmentAddressDTO> = {},
 ): NewShipment {
   return {
     orderRef: buildOrderRef(order),
     recipientName: [address.first_name?.trim(), address.last_name?.trim()].filter(Boolean).join(' '),
     recipientEmail: order.email?.toLowerCase() ?? null,
-    recipientPhone: getInternationalPhone(address),
+    recipientPhone: hasWhatsAppConsent ? getInternationalPhone(address) : null,
     pointId: method.cornerpost_point_id,
     size: method.size,
     requireId: method.require_id,

@@ -73,7 +73,7 @@ export class CornerpostFulfillmentProvider extends AbstractFulfillmentProviderSe
     const shipment = await claimShipment(
       this.deps,
       order,
-      buildNewShipment(order, methodData, fulfillment.delivery_address),
+      buildNewShipment(order, methodData, this.deps.cornerpost.hasWhatsAppConsent, fulfillment.delivery_address),
     );
     const label = {
       tracking_number: shipment.trackingNo,
