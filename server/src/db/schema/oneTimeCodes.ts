@@ -1,4 +1,5 @@
-import { index, integer, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { CodePurpose } from '../../messaging/oneTimeCode';
 import { bytea, WITH_TIMEZONE } from './columns';
 
 // Anyone can request a code for any contact, so these tables hold contacts and addresses only as keyed hashes.
@@ -7,6 +8,7 @@ export const oneTimeCodes = pgTable('one_time_codes', {
   contactHash: bytea().primaryKey(),
   /** Null once a lock has voided the code. */
   codeHash: bytea(),
+  purpose: text().$type<CodePurpose>().notNull().default('sign_in'),
   sentAt: timestamp(WITH_TIMEZONE).notNull(),
   failedAttemptCount: integer().notNull().default(0),
   lockedUntil: timestamp(WITH_TIMEZONE),

@@ -35,11 +35,12 @@ export function assertNotLocked(row: CodeRow | undefined, now: Date): void {
   }
 }
 
-export function assertCooldownElapsed(row: CodeRow | undefined, now: Date): void {
+/** On `resend_cooldown_active`, clients go on to ask for the earlier code, which works only for its own purpose. */
+export function assertCooldownElapsed(row: CodeRow | undefined, purpose: CodeRow['purpose'], now: Date): void {
   const retryAfter = row?.codeHash ? getSecondsUntil(addSeconds(row.sentAt, RESEND_COOLDOWN_SECONDS), now) : 0;
   if (retryAfter > 0) {
     throw new DomainError(
-      'resend_cooldown_active',
+      row?.purpose === purpose ? 'resend_cooldown_active' : 'rate_limited',
       `A code was sent less than ${RESEND_COOLDOWN_SECONDS} seconds ago`,
       { retryAfter },
     );

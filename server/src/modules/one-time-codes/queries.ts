@@ -28,13 +28,16 @@ export async function selectCodeForUpdate(tx: Transaction, contactHash: Buffer):
 const upsertCodeStatement = prepareStatement('upsert_one_time_code', (db) =>
   db
     .insert(oneTimeCodes)
-    .values(bindColumns('contactHash', 'codeHash', 'sentAt'))
-    .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: bindColumns('codeHash', 'sentAt') }),
+    .values(bindColumns('contactHash', 'codeHash', 'purpose', 'sentAt'))
+    .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: bindColumns('codeHash', 'purpose', 'sentAt') }),
 );
 
 /** Keeps the failed attempt count of an existing row. */
-export async function upsertCode(tx: Transaction, contactHash: Buffer, codeHash: Buffer, sentAt: Date): Promise<void> {
-  await upsertCodeStatement(tx, { contactHash, codeHash, sentAt });
+export async function upsertCode(
+  tx: Transaction,
+  code: Pick<CodeRow, 'contactHash' | 'codeHash' | 'purpose' | 'sentAt'>,
+): Promise<void> {
+  await upsertCodeStatement(tx, code);
 }
 
 export async function updateCode(tx: Transaction, contactHash: Buffer, changes: Partial<CodeRow>): Promise<void> {

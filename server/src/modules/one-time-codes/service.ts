@@ -61,10 +61,15 @@ function storeCode(deps: Dependencies, oneTimeCode: OneTimeCode, clientAddress: 
     const request = { contactHash, addressHash: hashValue(deps, clientAddress), requestedAt: now };
     const previousRow = await selectCodeForUpdate(tx, contactHash);
     assertNotLocked(previousRow, now);
-    assertCooldownElapsed(previousRow, now);
+    assertCooldownElapsed(previousRow, oneTimeCode.purpose, now);
     assertWithinRequestLimits(request, await selectRelatedRequests(tx, request, subHours(now, LONGEST_WINDOW_HOURS)));
 
-    await upsertCode(tx, contactHash, hashCode(deps, oneTimeCode), now);
+    await upsertCode(tx, {
+      contactHash,
+      codeHash: hashCode(deps, oneTimeCode),
+      purpose: oneTimeCode.purpose,
+      sentAt: now,
+    });
     return { previousRow, requestId: await insertRequest(tx, request) };
   });
 }
@@ -77,6 +82,7 @@ async function revertCode(deps: Dependencies, oneTimeCode: OneTimeCode, stored: 
     if (row?.codeHash?.equals(hashCode(deps, oneTimeCode))) {
       await updateCode(tx, contactHash, {
         codeHash: stored.previousRow?.codeHash ?? null,
+        purpose: stored.previousRow?.purpose,
         sentAt: stored.previousRow?.sentAt,
       });
     }

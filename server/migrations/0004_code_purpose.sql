@@ -1,0 +1,1 @@
+ALTER TABLE "one_time_codes" ADD COLUMN "purpose" text DEFAULT 'sign_in' NOT NULL;
