@@ -9,6 +9,6 @@ export function requestEncryptedCode(parcelId: string, publicKey: string): Promi
   return requestData({ method: 'POST', url: `/parcels/${parcelId}/code`, data: { publicKey } });
 }
 
-export function acknowledgeCode(parcelId: string): Promise<void> {
-  return requestData({ method: 'POST', url: `/parcels/${parcelId}/code/ack` });
+export function acknowledgeCode({ id, codeVersion }: Parcel): Promise<void> {
+  return requestData({ method: 'POST', url: `/parcels/${id}/code/ack`, params: { codeVersion } });
 }

@@ -20,7 +20,7 @@ async function cacheCode(parcel: Parcel): Promise<null> {
   // The server never repeats an acknowledged code, so it has to be in storage first.
   const isStored = await saveCode(parcel, { code, isAcknowledged: false });
   if (isStored) {
-    await acknowledgeCode(parcel.id);
+    await acknowledgeCode(parcel);
     await saveCode(parcel, { code, isAcknowledged: true });
   }
   return null;

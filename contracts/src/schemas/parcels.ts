@@ -25,6 +25,15 @@ export const codeRetrievalRequestSchema = z.object({
   publicKey: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'Expected a 32-byte Curve25519 public key in base64'),
 });
 
+export const codeAcknowledgementQuerySchema = z.object({
+  codeVersion: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .optional()
+    .describe('The version that was cached. The current one by default.'),
+});
+
 /** A NaCl box that holds the six ASCII digits. Each value is base64. */
 export const encryptedCodeSchema = z.object({ ciphertext: z.string(), nonce: z.string(), serverPublicKey: z.string() });
 export type EncryptedCode = z.infer<typeof encryptedCodeSchema>;

@@ -1,4 +1,5 @@
 import {
+  codeAcknowledgementQuerySchema,
   codeRetrievalRequestSchema,
   encryptedCodeSchema,
   idParamsSchema,
@@ -58,11 +59,12 @@ parcelRoutes.openapi(
     access: 'user',
     operationId: 'acknowledgePickupCode',
     summary: 'Confirm that the pickup code is cached',
-    request: { params: idParamsSchema },
+    request: { params: idParamsSchema, query: codeAcknowledgementQuerySchema },
     responses: { 204: { description: 'This session cannot retrieve the code again.' } },
   }),
   async (c) => {
-    await acknowledgePickupCode(c.var.deps, c.var.session, c.req.valid('param').id);
+    const { codeVersion } = c.req.valid('query');
+    await acknowledgePickupCode(c.var.deps, c.var.session, c.req.valid('param').id, codeVersion);
     return c.body(null, 204);
   },
 );

@@ -63,11 +63,15 @@ export async function retrievePickupCode(
   return encryptPickupCode(deriveVerifiedPickupCode(deps.config.keys, pickupNonce, pointId, pickupCodeHash), publicKey);
 }
 
+/** Ignores a `cachedCodeVersion` that has been replaced, so that the session can still retrieve the new code. */
 export async function acknowledgePickupCode(
   deps: Dependencies,
   session: SessionCaller,
   parcelId: string,
+  cachedCodeVersion: number | undefined,
 ): Promise<void> {
   const { codeVersion } = await getReadyCodeState(deps, session, parcelId);
-  await insertCodeRetrieval(deps.db, { sessionId: session.sessionId, shipmentId: parcelId, codeVersion });
+  if (cachedCodeVersion === undefined || cachedCodeVersion === codeVersion) {
+    await insertCodeRetrieval(deps.db, { sessionId: session.sessionId, shipmentId: parcelId, codeVersion });
+  }
 }

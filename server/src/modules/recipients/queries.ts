@@ -68,11 +68,11 @@ export async function transferAllParcels(tx: Transaction, fromUserId: string, to
 export async function selectRecipient(
   tx: Transaction,
   shipmentId: string,
-): Promise<RecipientContacts & { recipientName: string | null }> {
-  const { recipientName, recipientEmail, recipientPhone } = shipments;
+): Promise<RecipientContacts & { recipientName: string | null; recipientUserId: string | null }> {
+  const { recipientName, recipientEmail, recipientPhone, recipientUserId } = shipments;
   return getOnlyRow(
     await tx
-      .select({ recipientName, recipientEmail, recipientPhone })
+      .select({ recipientName, recipientEmail, recipientPhone, recipientUserId })
       .from(shipments)
       .where(eq(shipments.id, shipmentId)),
   );

@@ -27,6 +27,13 @@ export async function findRecipientUserId(tx: Transaction, contacts: RecipientCo
   return (emailHolder ?? holders[0])?.id ?? null;
 }
 
+function keepsEveryContact(previous: RecipientContacts, next: RecipientContacts): boolean {
+  return (
+    (previous.recipientEmail === null || previous.recipientEmail === next.recipientEmail) &&
+    (previous.recipientPhone === null || previous.recipientPhone === next.recipientPhone)
+  );
+}
+
 /** Gives a locked shipment other contacts and links it by them. Returns the names of the fields that changed. */
 export async function replaceRecipientContacts(
   tx: Transaction,
@@ -39,7 +46,10 @@ export async function replaceRecipientContacts(
   }
   const changedFields = listChangedFields(recipient, contacts);
   if (changedFields.length > 0) {
-    await updateRecipient(tx, shipmentId, { ...contacts, recipientUserId: await findRecipientUserId(tx, contacts) });
+    // The linked account may have replaced the contact by which it got the shipment.
+    const retainedUserId = keepsEveryContact(recipient, contacts) ? recipient.recipientUserId : null;
+    const recipientUserId = (await findRecipientUserId(tx, contacts)) ?? retainedUserId;
+    await updateRecipient(tx, shipmentId, { ...contacts, recipientUserId });
   }
   return changedFields;
 }
