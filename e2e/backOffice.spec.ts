@@ -258,3 +258,29 @@ test('asks for a new sign-in after 12 hours, and then returns to the same page',
   await signIn(page, server);
   await expect(pageTitle).toHaveText('Merchants');
 });
+
+test('keeps an unsaved point across the new sign-in', async ({ page, server }) => {
+  await page.clock.install();
+  await openAsAdmin(page, server, 'points/new');
+  await page.getByLabel('Name').fill('Papelería Girona');
+
+  await page.clock.fastForward('12:00:00');
+  await signIn(page, server);
+
+  await expect(page.getByLabel('Name')).toHaveValue('Papelería Girona');
+});
+
+test('creates one merchant when a save is repeated after a lost response', async ({ page, server }) => {
+  await openAsAdmin(page, server, 'merchants');
+  await clickButton(page, 'New merchant');
+  await page.getByLabel('Name').fill('Calzados Sur');
+  await page.route('**/admin/merchants', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await clickButton(page, 'Save merchant');
+  await expect(page.getByRole('dialog')).toContainText('Cannot reach the server.');
+
+  await clickButton(page, 'Save merchant');
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Calzados Sur');
+  await page.goto(`${server.url}/back-office/merchants`);
+  await expect(page.getByRole('link', { name: 'Calzados Sur' })).toHaveCount(1);
+});

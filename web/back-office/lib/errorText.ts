@@ -14,6 +14,7 @@ export const TEXT_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   locker_occupied: 'This locker holds a parcel, so it cannot be removed or made smaller.',
   last_admin: 'This is the only admin. Give someone else the admin role first.',
   recipient_unreachable: 'This recipient can no longer be reached.',
+  idempotency_key_reused: 'Your first attempt was saved, without these changes. Open it from the list to edit it.',
   payload_too_large: 'This is too large to send. Split it into smaller parts.',
 };
 

@@ -3,6 +3,7 @@ import { TextInput } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { FormDialog } from '../components/Dialogs';
 import { useApiMutation } from '../hooks/useApi';
+import { useIdempotencyHeaders } from '../hooks/useIdempotencyHeaders';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { http } from '../lib/http';
 
@@ -15,11 +16,12 @@ interface MerchantNameDialogProps {
 
 export function MerchantNameDialog({ merchant, onSaved, onClose }: MerchantNameDialogProps): ReactNode {
   const form = useSchemaForm(newMerchantSchema, { name: merchant?.name ?? '' });
+  const headers = useIdempotencyHeaders();
   const save = useApiMutation(
     (body: { name: string }) =>
       merchant
         ? http.patch<Merchant>(`/admin/merchants/${merchant.id}`, body)
-        : http.post<Merchant>('/admin/merchants', body),
+        : http.post<Merchant>('/admin/merchants', body, { headers }),
     'Merchant saved',
   );
 

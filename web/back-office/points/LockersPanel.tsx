@@ -43,7 +43,7 @@ export function LockersPanel({ pointId }: { pointId: string }): ReactNode {
             <EmptyMessage
               icon="inventory_2"
               title="No lockers yet"
-              description="This point cannot receive parcels until you add some."
+              description="This point cannot store parcels until you add some. Merchants can send to it while it is active."
             />
           )
         }

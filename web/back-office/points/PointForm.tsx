@@ -8,6 +8,7 @@ import { LeaveGuard } from '../components/LeaveGuard';
 import { PageLayout, SplitLayout } from '../components/PageLayout';
 import { Panel } from '../components/Panel';
 import { useApiMutation } from '../hooks/useApi';
+import { useDraftAcrossSignIn } from '../hooks/useDraftAcrossSignIn';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { HoursEditor } from './HoursEditor';
 import classes from './PointForm.module.css';
@@ -23,6 +24,7 @@ interface PointFormProps {
 
 export function PointForm({ title, initialValues, savePoint, onSaved }: PointFormProps): ReactNode {
   const form = useSchemaForm(pointFormSchema, initialValues);
+  useDraftAcrossSignIn(form);
   const save = useApiMutation(savePoint, 'Point saved');
 
   function submitPoint(point: NewPoint): void {

@@ -4,6 +4,7 @@ import { useNavigate } from 'react-router';
 import { QueryResult } from '../components/Feedback';
 import { useRouteResource } from '../hooks/useApi';
 import { useGoBack } from '../hooks/useGoBack';
+import { useIdempotencyHeaders } from '../hooks/useIdempotencyHeaders';
 import { BROWSER_TIMEZONE } from '../lib/format';
 import { http } from '../lib/http';
 import { DEFAULT_PERIOD } from './HoursEditor';
@@ -23,11 +24,12 @@ const NEW_POINT_VALUES: PointFormValues = {
 
 export function NewPointPage(): ReactNode {
   const navigate = useNavigate();
+  const headers = useIdempotencyHeaders();
   return (
     <PointForm
       title="New point"
       initialValues={NEW_POINT_VALUES}
-      savePoint={(point) => http.post('/admin/points', point)}
+      savePoint={(point) => http.post('/admin/points', point, { headers })}
       onSaved={({ id }) => navigate(`/points/${id}`, { replace: true })}
     />
   );

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { buildShipmentInput, getWrongCode, setUpTestServer } from '../../../test/suite';
+import { buildShipmentInput, POINT_INPUT, getWrongCode, setUpTestServer } from '../../../test/suite';
 
-const { clock, createPoint, createReadyParcel, createShipment, signInMerchant, signInOperator } =
+const { clock, createPoint, createReadyParcel, createShipment, signInAdmin, signInMerchant, signInOperator } =
   await setUpTestServer();
 const KEY_HEADER = { 'Idempotency-Key': 'order-1042' };
 
@@ -81,4 +81,17 @@ test('leaves the key unused after a wrong pickup code', async () => {
   await operator.post('/handover', { code: getWrongCode(code) }, KEY_HEADER);
 
   expect((await operator.post('/handover', { code }, KEY_HEADER)).body.status).toBe('delivered');
+});
+
+test.each([
+  ['/admin/points', POINT_INPUT],
+  ['/admin/merchants', { name: 'Librería Norte' }],
+])('a repeat of POST %s returns the first resource', async (path, body) => {
+  const admin = await signInAdmin();
+  const headers = { 'Idempotency-Key': path };
+  const first = await admin.post(path, body, headers);
+
+  const repeat = await admin.post(path, body, headers);
+
+  expect(repeat).toMatchObject({ status: 201, body: first.body });
 });

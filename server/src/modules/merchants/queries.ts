@@ -13,8 +13,17 @@ export async function selectMerchant(db: Executor, merchantId: string): Promise<
   return merchant;
 }
 
-export async function insertMerchant(db: Executor, name: string, createdAt: Date): Promise<Merchant> {
-  return getOnlyRow(await db.insert(merchants).values({ name, createdAt }).returning(merchantSelection));
+export async function insertMerchant(
+  db: Executor,
+  merchant: { id: string; name: string },
+  createdAt: Date,
+): Promise<Merchant> {
+  return getOnlyRow(
+    await db
+      .insert(merchants)
+      .values({ ...merchant, createdAt })
+      .returning(merchantSelection),
+  );
 }
 
 export async function updateMerchant(db: Executor, merchantId: string, update: MerchantUpdate): Promise<void> {

@@ -6,7 +6,13 @@ import {
   merchantUpdateSchema,
   newMerchantSchema,
 } from '@cornerpost/contracts/admin';
-import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from '../../http/router';
+import {
+  createRouter,
+  defineRoute,
+  describeJsonBody,
+  describeJsonResponse,
+  idempotencyHeadersSchema,
+} from '../../http/router';
 import {
   createMerchant,
   editMerchant,
@@ -25,10 +31,16 @@ merchantRoutes.openapi(
     access: 'admin',
     operationId: 'createMerchant',
     summary: 'Create a merchant',
-    request: { body: describeJsonBody(newMerchantSchema) },
+    request: { headers: idempotencyHeadersSchema, body: describeJsonBody(newMerchantSchema) },
     responses: { 201: describeJsonResponse(merchantSchema, 'The merchant.') },
   }),
-  async (c) => c.json(await createMerchant(c.var.deps, c.var.session.userId, c.req.valid('json').name), 201),
+  async (c) => {
+    const idempotencyKey = c.req.valid('header')['idempotency-key'];
+    return c.json(
+      await createMerchant(c.var.deps, c.var.session.userId, c.req.valid('json').name, idempotencyKey),
+      201,
+    );
+  },
 );
 
 merchantRoutes.openapi(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ApiKey, Page } from '@cornerpost/contracts';
 import type { DirectoryQuery, Merchant, MerchantSummary, MerchantUpdate } from '@cornerpost/contracts/admin';
 import { runTransaction, type Executor } from '../../db/client';
@@ -6,18 +7,34 @@ import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
 import { listApiKeys, revokeApiKey } from '../api-keys/service';
 import { listChangedFields, recordAuditEntry } from '../audit/service';
+import { claimIdempotencyKey } from '../idempotency/service';
 import { insertMerchant, selectMerchant, selectMerchantPage, updateMerchant } from './queries';
 
 export async function getMerchant(db: Executor, merchantId: string): Promise<Merchant> {
   return requireFound(await selectMerchant(db, merchantId), `merchant ${merchantId}`);
 }
 
-export function createMerchant({ db, clock }: Dependencies, actorUserId: string, name: string): Promise<Merchant> {
-  return runTransaction(db, async (tx) => {
-    const at = clock.now();
-    const merchant = await insertMerchant(tx, name, at);
-    await recordAuditEntry(tx, { action: 'merchant.created', actorUserId, targetId: merchant.id, at });
-    return merchant;
+export function createMerchant(
+  deps: Dependencies,
+  actorUserId: string,
+  name: string,
+  idempotencyKey?: string,
+): Promise<Merchant> {
+  return runTransaction(deps.db, async (tx) => {
+    const id = randomUUID();
+    const replayedId = await claimIdempotencyKey(deps, tx, {
+      key: idempotencyKey,
+      callerId: actorUserId,
+      request: { operation: 'createMerchant', name },
+      resourceId: id,
+    });
+    if (replayedId) {
+      return getMerchant(tx, replayedId);
+    }
+
+    const at = deps.clock.now();
+    await recordAuditEntry(tx, { action: 'merchant.created', actorUserId, targetId: id, at });
+    return insertMerchant(tx, { id, name }, at);
   });
 }
 

@@ -6,7 +6,13 @@ import {
   pointPageSchema,
   pointUpdateSchema,
 } from '@cornerpost/contracts/admin';
-import { createRouter, defineRoute, describeJsonBody, describeJsonResponse } from '../../http/router';
+import {
+  createRouter,
+  defineRoute,
+  describeJsonBody,
+  describeJsonResponse,
+  idempotencyHeadersSchema,
+} from '../../http/router';
 import { createPoint, editPoint, getPoint, searchPoints } from './service';
 
 export const pointAdminRoutes = createRouter();
@@ -18,10 +24,13 @@ pointAdminRoutes.openapi(
     access: 'admin',
     operationId: 'createPoint',
     summary: 'Create a point',
-    request: { body: describeJsonBody(newPointSchema) },
+    request: { headers: idempotencyHeadersSchema, body: describeJsonBody(newPointSchema) },
     responses: { 201: describeJsonResponse(adminPointSchema, 'The point.') },
   }),
-  async (c) => c.json(await createPoint(c.var.deps, c.var.session.userId, c.req.valid('json')), 201),
+  async (c) => {
+    const idempotencyKey = c.req.valid('header')['idempotency-key'];
+    return c.json(await createPoint(c.var.deps, c.var.session.userId, c.req.valid('json'), idempotencyKey), 201);
+  },
 );
 
 pointAdminRoutes.openapi(

@@ -68,7 +68,11 @@ export async function selectPointPage(db: Executor, query: DirectoryQuery): Prom
     .limit(query.limit + 1);
 }
 
-export async function insertPoint(db: Executor, point: NewPoint, createdAt: Date): Promise<AdminPoint> {
+export async function insertPoint(
+  db: Executor,
+  point: NewPoint & { id: string },
+  createdAt: Date,
+): Promise<AdminPoint> {
   return getOnlyRow(
     await db
       .insert(points)

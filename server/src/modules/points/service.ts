@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Point } from '@cornerpost/contracts';
 import type { AdminPoint, DirectoryQuery, NewPoint, PointSummaryPage, PointUpdate } from '@cornerpost/contracts/admin';
 import { runTransaction, type Executor } from '../../db/client';
@@ -5,6 +6,7 @@ import { createPage } from '../../db/pagination';
 import type { Dependencies } from '../../dependencies';
 import { requireFound } from '../../errors';
 import { listChangedFields, recordAuditEntry } from '../audit/service';
+import { claimIdempotencyKey } from '../idempotency/service';
 import {
   countPoints,
   insertPoint,
@@ -38,12 +40,27 @@ export async function getPoint(db: Executor, pointId: string): Promise<AdminPoin
   return requireFound(await selectPoint(db, pointId), `point ${pointId}`);
 }
 
-export function createPoint({ db, clock }: Dependencies, actorUserId: string, newPoint: NewPoint): Promise<AdminPoint> {
-  return runTransaction(db, async (tx) => {
-    const at = clock.now();
-    const point = await insertPoint(tx, newPoint, at);
-    await recordAuditEntry(tx, { action: 'point.created', actorUserId, targetId: point.id, at });
-    return point;
+export function createPoint(
+  deps: Dependencies,
+  actorUserId: string,
+  newPoint: NewPoint,
+  idempotencyKey?: string,
+): Promise<AdminPoint> {
+  return runTransaction(deps.db, async (tx) => {
+    const id = randomUUID();
+    const replayedId = await claimIdempotencyKey(deps, tx, {
+      key: idempotencyKey,
+      callerId: actorUserId,
+      request: { operation: 'createPoint', newPoint },
+      resourceId: id,
+    });
+    if (replayedId) {
+      return getPoint(tx, replayedId);
+    }
+
+    const at = deps.clock.now();
+    await recordAuditEntry(tx, { action: 'point.created', actorUserId, targetId: id, at });
+    return insertPoint(tx, { id, ...newPoint }, at);
   });
 }
 
