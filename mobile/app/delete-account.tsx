@@ -9,11 +9,13 @@ export default function DeleteAccountRoute(): ReactElement {
   const parcelsQuery = useParcels();
   const deletion = useAccountDeletion();
   const [typedWord, setTypedWord] = useState('');
-  const isConfirmed = typedWord.trim() === DELETION_CONFIRMATION_WORD;
+  // The cached list can lack a parcel that has just arrived, and the user must be warned about it before confirming.
+  const currentParcels = parcelsQuery.isFetchedAfterMount && !parcelsQuery.error ? parcelsQuery.data : undefined;
+  const isConfirmed = currentParcels !== undefined && typedWord.trim() === DELETION_CONFIRMATION_WORD;
 
   const footer = (
     <BottomActionBar
-      hint={isConfirmed ? undefined : `Type ${DELETION_CONFIRMATION_WORD} above to continue`}
+      hint={currentParcels && !isConfirmed ? `Type ${DELETION_CONFIRMATION_WORD} above to continue` : undefined}
       banner={<ErrorBanner error={deletion.error} />}
     >
       <Button
@@ -26,10 +28,9 @@ export default function DeleteAccountRoute(): ReactElement {
     </BottomActionBar>
   );
 
-  // The field is inside the boundary, so nobody can confirm before the warning about their parcels is known.
   return (
     <Screen title="Delete account" hasBackButton footer={footer}>
-      <QueryBoundary query={parcelsQuery} skeleton={<Skeletons count={2} />}>
+      <QueryBoundary query={{ ...parcelsQuery, data: currentParcels }} skeleton={<Skeletons count={2} />}>
         {(parcels) => (
           <>
             <OpenParcelsWarning parcels={parcels} />

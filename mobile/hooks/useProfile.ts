@@ -1,9 +1,11 @@
 import type { ProfileUpdate, User } from '@cornerpost/contracts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useWrite, type Write } from './useWrite';
 import { revokeSession } from '@/apis/auth';
 import { deleteAccount, fetchProfile, updateProfile } from '@/apis/profile';
 import { PROFILE_QUERY_KEY } from '@/lib/queryClient';
+import { hasErrorCode } from '@/lib/requestError';
 import { endSession, updateSessionUser } from '@/lib/session';
 import { useSessionStore, type TabRole } from '@/store/session';
 
@@ -31,7 +33,21 @@ export function useProfileUpdate(callbacks: {
 }
 
 export function useAccountDeletion(): Write {
-  return useWrite({ send: deleteAccount, onSuccess: () => endSession('deleted') });
+  const hasUnansweredAttemptRef = useRef(false);
+
+  async function sendDeletion(): Promise<void> {
+    try {
+      await deleteAccount();
+    } catch (error) {
+      hasUnansweredAttemptRef.current ||= hasErrorCode(error, 'no_response');
+      const wasDeletedByEarlierAttempt = hasUnansweredAttemptRef.current && hasErrorCode(error, 'unauthenticated');
+      if (!wasDeletedByEarlierAttempt) {
+        throw error;
+      }
+    }
+  }
+
+  return useWrite({ send: sendDeletion, onSuccess: () => endSession('deleted') });
 }
 
 /** Works offline: the server's copy only selects the role of the next sign-in. */

@@ -135,7 +135,19 @@ describe('sign-in', () => {
 
     await pressButton('No WhatsApp? Use e-mail instead');
 
-    expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
+    expect(await screen.findByLabelText('E-mail or phone number')).toHaveDisplayValue('');
+  });
+
+  test('still takes a phone number after switching to e-mail', async () => {
+    const phone = await server.generatePhone();
+    await startApp();
+    await requestSignInCode(phone);
+    await pressButton('No WhatsApp? Use e-mail instead');
+
+    await typeText('E-mail or phone number', phone);
+    await pressButton('Send code');
+
+    expect(await screen.findByText('No WhatsApp? Use e-mail instead')).toBeVisible();
   });
 });
 
@@ -414,6 +426,30 @@ describe('account deletion', () => {
 
     expect(await screen.findByText('1 parcel is waiting for you')).toBeVisible();
     expect(await screen.findByText(formatCode(code))).toBeVisible();
+  });
+
+  test('cannot be confirmed from a cached list of parcels', async () => {
+    await startApp({ account: await server.signIn() });
+    await screen.findByText(EMPTY_PARCELS_TEXT);
+    await openTab('Settings');
+    network.failNextRequest('GET /parcels', 503);
+
+    await pressButton('Delete my account');
+
+    await screen.findByText('Something went wrong');
+    expect(screen.queryByLabelText('Type DELETE to confirm')).toBeNull();
+  });
+
+  test('says that the account was deleted when a lost response is retried', async () => {
+    await openDeletion(await server.signIn());
+    await typeText('Type DELETE to confirm', 'DELETE');
+    network.failNextRequest('DELETE /me', 'lost-response');
+    await pressButton('Delete my account');
+    await screen.findByText('Cannot reach Cornerpost');
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Your account was deleted')).toBeVisible();
   });
 
   test('warns that a parcel on the way goes back to the merchant', async () => {

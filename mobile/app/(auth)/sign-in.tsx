@@ -5,7 +5,7 @@ import { Screen } from '@/components/core';
 import { ContactForm } from '@/components/verification';
 
 export default function SignInRoute(): ReactElement {
-  const kind = useLocalSearchParams().kind === 'email' ? 'email' : 'either';
+  const kind = useLocalSearchParams().kind === 'email' ? 'emailPreferred' : 'either';
   return (
     <Screen backdrop={<WelcomeBackdrop />}>
       <Welcome />

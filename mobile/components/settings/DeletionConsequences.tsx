@@ -11,8 +11,8 @@ export function DeletionConsequences(): ReactElement {
         titleVariant="cardTitle"
       />
       <AppText color={COLORS.secondaryText}>
-        We erase your name, contacts, parcel history and any ID photos, and sign you out on every phone. Signing in
-        again starts a new, empty account.
+        We erase your name, contacts and any ID photos, and sign you out on every phone. Parcel records remain without
+        them. Signing in again starts a new, empty account.
       </AppText>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { codeRequestSchema, type Contact } from '@cornerpost/contracts';
+import { codeRequestSchema } from '@cornerpost/contracts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -26,19 +26,20 @@ const FIELD_BY_KIND = {
   phone: PHONE_FIELD,
   email: EMAIL_FIELD,
   either: { ...EMAIL_FIELD, label: 'Phone number or e-mail', placeholder: PHONE_FIELD.placeholder },
+  emailPreferred: { ...EMAIL_FIELD, label: 'E-mail or phone number' },
 };
 
 const MESSAGE_BY_KIND = { phone: 'Enter a phone number', email: 'Enter an e-mail address' };
 
 interface ContactFormProps {
   purpose: VerificationPurpose;
-  kind: Contact['kind'] | 'either';
+  kind: keyof typeof FIELD_BY_KIND;
   onSent: () => void;
 }
 
 // The server replaces the contact of whichever kind it receives, so "Change e-mail" must not send a phone number.
 function getFormSchema(kind: ContactFormProps['kind']): typeof codeRequestSchema {
-  return kind === 'either'
+  return kind === 'either' || kind === 'emailPreferred'
     ? codeRequestSchema
     : codeRequestSchema.refine(({ contact }) => contact.kind === kind, {
         path: ['contact'],
