@@ -19,26 +19,42 @@ export interface CodeLookup extends ParcelLookup<CodeMatch> {
   lastHandover: CodeMatch | null;
   submitScan: (code: string) => void;
   completeHandover: (match: CodeMatch) => void;
+  /** Records a confirmation that got no response, and so may have used up its code. */
+  markUnanswered: (match: CodeMatch) => void;
 }
 
 /** Finds the parcel of a pickup code. Each wrong code costs a try, so codes known to be useless are not sent. */
 export function useCodeLookup(shipmentId: string | undefined): CodeLookup {
   const [lastHandover, setLastHandover] = useState<CodeMatch | null>(null);
   const [lastFailedCode, setLastFailedCode] = useState<string | null>(null);
+  const [unansweredMatch, markUnanswered] = useState<CodeMatch | null>(null);
 
   const lookup = useParcelLookup(
     async (code) => ({ ...(await lookUpPickupCode({ code, shipmentId })), code }),
-    setLastFailedCode,
+    handleFailure,
   );
+
+  function handleFailure(code: string, error: Error): void {
+    if (code === unansweredMatch?.code && hasErrorCode(error, 'invalid_pickup_code')) {
+      completeHandover(unansweredMatch);
+      refuseUsedCode(unansweredMatch);
+    } else {
+      setLastFailedCode(code);
+    }
+  }
 
   function refuseCode(code: string, reason: string): void {
     lookup.scanFilter.markHandled(code);
     showSnackbar(reason, 'info');
   }
 
+  function refuseUsedCode({ code, lockerLabel }: CodeMatch): void {
+    refuseCode(code, `Already handed over from locker ${lockerLabel}`);
+  }
+
   function submit(code: string): void {
     if (code === lastHandover?.code) {
-      refuseCode(code, `Already handed over from locker ${lastHandover.lockerLabel}`);
+      refuseUsedCode(lastHandover);
     } else {
       setLastHandover(null);
       lookup.submit(code);
@@ -59,12 +75,15 @@ export function useCodeLookup(shipmentId: string | undefined): CodeLookup {
     lookup.reset();
   }
 
-  return { ...lookup, lastHandover, submit, submitScan, completeHandover };
+  return { ...lookup, lastHandover, submit, submitScan, completeHandover, markUnanswered };
 }
 
 type IdDocument = Pick<HandoverRequest, 'idNumber' | 'photo'>;
 
-export function useHandover({ code, shipmentId }: CodeMatch, onHandedOver: () => void): Write<IdDocument> {
+export function useHandover(
+  { code, shipmentId }: CodeMatch,
+  { onHandedOver, onUnanswered }: { onHandedOver: () => void; onUnanswered: () => void },
+): Write<IdDocument> {
   const { haptics } = useServices();
   return useWrite({
     send: (idDocument: IdDocument, idempotencyKey) =>
@@ -75,6 +94,11 @@ export function useHandover({ code, shipmentId }: CodeMatch, onHandedOver: () =>
       showSnackbar('Handed over');
       onHandedOver();
     },
-    onError: haptics.playError,
+    onError: (error) => {
+      haptics.playError();
+      if (hasErrorCode(error, 'no_response')) {
+        onUnanswered();
+      }
+    },
   });
 }

@@ -11,7 +11,7 @@ export interface ParcelLookup<Match> extends Write<string, Match> {
 /** Finds a parcel by a scanned or typed value, which the scanner then ignores while it stays in view. */
 export function useParcelLookup<Match>(
   findMatch: (value: string) => Promise<Match>,
-  onFailure?: (value: string) => void,
+  onFailure?: (value: string, error: Error) => void,
 ): ParcelLookup<Match> {
   const { haptics } = useServices();
   const [scanFilter] = useState(createScanFilter);
@@ -23,9 +23,9 @@ export function useParcelLookup<Match>(
       return findMatch(value);
     },
     onSuccess: haptics.playSuccess,
-    onError: (_error, value) => {
+    onError: (error, value) => {
       haptics.playError();
-      onFailure?.(value);
+      onFailure?.(value, error);
     },
   });
   return { ...lookup, scanFilter };

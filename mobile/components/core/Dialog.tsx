@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { LimitedFontScale } from './LimitedFontScale';
@@ -75,24 +76,26 @@ export function Dialog({
             </ScreenScrollView>
             <View style={styles.buttons}>
               <LimitedFontScale>
-                <ButtonRow>
-                  <Button
-                    label={cancelLabel}
-                    variant="secondary"
-                    size="medium"
-                    isDisabled={isPending}
-                    onPress={onCancel}
-                    style={styles.button}
-                  />
-                  <Button
-                    label={confirmLabel}
-                    variant={isDestructive ? 'danger' : 'primary'}
-                    size="medium"
-                    isPending={isPending}
-                    onPress={onConfirm}
-                    style={styles.button}
-                  />
-                </ButtonRow>
+                <DoubleTapGuard>
+                  <ButtonRow>
+                    <Button
+                      label={cancelLabel}
+                      variant="secondary"
+                      size="medium"
+                      isDisabled={isPending}
+                      onPress={onCancel}
+                      style={styles.button}
+                    />
+                    <Button
+                      label={confirmLabel}
+                      variant={isDestructive ? 'danger' : 'primary'}
+                      size="medium"
+                      isPending={isPending}
+                      onPress={onConfirm}
+                      style={styles.button}
+                    />
+                  </ButtonRow>
+                </DoubleTapGuard>
               </LimitedFontScale>
             </View>
           </View>

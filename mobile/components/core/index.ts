@@ -8,6 +8,7 @@ export { Card, Divider } from './Card';
 export { Chips, ChoiceTiles, Segments, type ChoiceOption } from './Choice';
 export { CodeInput } from './CodeInput';
 export { Dialog } from './Dialog';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorBanner } from './ErrorBanner';
 export { Field } from './Field';

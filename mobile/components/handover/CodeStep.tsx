@@ -55,6 +55,13 @@ export function CodeStep({ point, selectedParcel, lookup }: CodeStepProps): Reac
       />
       {isFocused && <PickupCodeField pendingCode={lookup.pendingInput} onSubmit={lookup.submit} />}
       {!isLocked && <ErrorBanner error={lookup.error} onRetry={lookup.retry} />}
+      {selectedParcel && hasErrorCode(lookup.error, 'invalid_pickup_code') && (
+        <Button
+          label={`Not here for locker ${selectedParcel.lockerLabel}? Check all parcels`}
+          variant="text"
+          onPress={clearSelection}
+        />
+      )}
       {!lookup.error && <OfflineBanner />}
       {selectedParcel && <ResendNoticeButton parcel={selectedParcel} />}
       {lookup.lastHandover && <OtherParcelsBanner match={lookup.lastHandover} />}

@@ -1,13 +1,15 @@
 import { idNumberSchema } from '@cornerpost/contracts';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { IdCameraStep } from './IdCameraStep';
 import { IdPhotoCard } from './IdPhotoCard';
 import { OtherParcelsBanner } from './OtherParcelsBanner';
-import { Banner, BottomActionBar, Button, ErrorBanner, Field, Screen } from '@/components/core';
+import { Banner, BottomActionBar, Button, DoubleTapGuard, ErrorBanner, Field, Screen } from '@/components/core';
 import { CancelButton, FlowStepper, ID_NUMBER_FIELD_PROPS, LockerCard } from '@/components/counter';
 import { COLORS } from '@/constants/design';
 import { useHandover, type CodeMatch } from '@/hooks/useHandover';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 
 /** Returns undefined when nothing is missing. */
 function describeMissingId(photo: string | null, idNumber: string): string | undefined {
@@ -22,13 +24,15 @@ interface ConfirmStepProps {
   subtitle: string | undefined;
   match: CodeMatch;
   onHandedOver: () => void;
+  onUnanswered: () => void;
   onCancel: () => void;
 }
 
 /** Holds the only copy of the ID photo, which therefore goes when the step ends. */
-export function ConfirmStep({ subtitle, match, onHandedOver, onCancel }: ConfirmStepProps): ReactElement {
-  const handover = useHandover(match, onHandedOver);
+export function ConfirmStep({ subtitle, match, onHandedOver, onUnanswered, onCancel }: ConfirmStepProps): ReactElement {
+  const handover = useHandover(match, { onHandedOver, onUnanswered });
   const isCompact = useIsCompact();
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [photo, setPhoto] = useState<string | null>(null);
   const [idNumber, setIdNumber] = useState('');
@@ -36,6 +40,7 @@ export function ConfirmStep({ subtitle, match, onHandedOver, onCancel }: Confirm
   const canConfirm = missingIdHint === undefined;
 
   function confirmHandover(): void {
+    Keyboard.dismiss();
     handover.submit(match.requireId ? { idNumber, photo } : {});
   }
 
@@ -50,19 +55,23 @@ export function ConfirmStep({ subtitle, match, onHandedOver, onCancel }: Confirm
   }
 
   const footer = (
-    <BottomActionBar
-      hint={missingIdHint}
-      banner={<ErrorBanner error={handover.error} onRetry={canConfirm ? confirmHandover : undefined} />}
-    >
-      <CancelButton isDisabled={handover.isPending} onCancel={onCancel} />
-      <Button
-        label={isCompact ? 'Confirm' : 'Confirm hand-over'}
-        accessibilityLabel="Confirm hand-over"
-        isDisabled={!canConfirm}
-        isPending={handover.isPending}
-        onPress={confirmHandover}
-      />
-    </BottomActionBar>
+    <DoubleTapGuard>
+      <BottomActionBar
+        hint={missingIdHint}
+        banner={
+          !isKeyboardOpen && <ErrorBanner error={handover.error} onRetry={canConfirm ? confirmHandover : undefined} />
+        }
+      >
+        <CancelButton isDisabled={handover.isPending} onCancel={onCancel} />
+        <Button
+          label={isCompact ? 'Confirm' : 'Confirm hand-over'}
+          accessibilityLabel="Confirm hand-over"
+          isDisabled={!canConfirm}
+          isPending={handover.isPending}
+          onPress={confirmHandover}
+        />
+      </BottomActionBar>
+    </DoubleTapGuard>
   );
 
   return (

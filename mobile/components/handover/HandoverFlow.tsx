@@ -17,6 +17,7 @@ export function HandoverFlow({ point, selectedParcel }: HandoverFlowProps): Reac
       subtitle={point?.name}
       match={match}
       onHandedOver={() => lookup.completeHandover(match)}
+      onUnanswered={() => lookup.markUnanswered(match)}
       onCancel={lookup.reset}
     />
   ) : (

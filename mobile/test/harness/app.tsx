@@ -2,10 +2,10 @@ import path from 'node:path';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/internal/testing';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter, StyleSheet } from 'react-native';
 import { createFakeServices } from './fakeServices';
 import { closeAppConnections, fakeConnectivity, getProxyUrl } from './network';
 import { AppProviders } from '@/context/AppProviders';
@@ -45,6 +45,7 @@ afterEach(async () => {
   await stopApp();
   await AsyncStorage.clear();
   focusManager.setFocused(undefined);
+  DeviceEventEmitter.emit('keyboardDidHide');
 });
 
 /**
@@ -80,10 +81,24 @@ export function setAppState(state) {
   act(() => appStateListeners.forEach((listener) => listener(state)));
 }
 
+export function openKeyboard() {
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 300, height: 268 } }));
+}
+
+function acceptsTouches(element) {
+  return (
+    !element || (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && acceptsTouches(element.parent))
+  );
+}
+
 /** Waits for an enabled control and presses it. Of several matches it takes the last, which is the one in a dialog. */
 export async function pressControl(role, name) {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
+  const control = await waitFor(() => {
+    const lastMatch = screen.getAllByRole(role, { name, disabled: false }).at(-1);
+    expect(acceptsTouches(lastMatch)).toBe(true);
+    return lastMatch;
+  });
+  fireEvent.press(control);
   await flushPromises();
 }
 

@@ -122,6 +122,21 @@ describe('Hand over', () => {
     expect(await screen.findByText('This parcel is already delivered.')).toBeOnTheScreen();
   });
 
+  test('recognizes the code of a confirmation whose response was lost', async () => {
+    const { operator, code } = await server.createReadyParcel();
+    await startOperatorApp(operator, 'Hand over');
+    await typePickupCode(code);
+    network.failNextRequest('POST /handover', 'lost-response');
+    await pressButton('Confirm hand-over');
+    await screen.findByText('Cannot reach Cornerpost');
+    await pressButton('Cancel');
+
+    await typePickupCode(code);
+
+    expect(await screen.findByText('Already handed over from locker A2')).toBeOnTheScreen();
+    expect(screen.queryByText('Wrong code')).toBeNull();
+  });
+
   test('fails at once offline', async () => {
     const { operator, code } = await server.createReadyParcel();
     await startOperatorApp(operator, 'Hand over');

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { network, pressButton, server, typeText } from '../harness';
+import { network, openTab, pressButton, server, typeText } from '../harness';
 import { scanBarcode } from '../harness/fakeCamera';
 import {
   advanceDeviceClock,
@@ -49,20 +49,38 @@ describe('wrong codes', () => {
     expect(network.listRequests('POST /handover/lookup')).toHaveLength(1);
   });
 
-  test('another parcel’s QR works as soon as the selected parcel is cleared', async () => {
+  test('leaving the tab clears the selected parcel', async () => {
     const { point, operator, shipment } = await server.createReadyParcel();
     const otherParcel = await server.createReadyParcel({ point, operator });
     await startOperatorApp(operator);
     await openHeldParcel(shipment);
     await pressButton('Hand over');
-    await scanBarcode(otherParcel.code);
-    await screen.findByText('Wrong code');
+    await screen.findByLabelText('Clear selected parcel');
 
-    await pressButton('Clear selected parcel');
-    await scanBarcode(otherParcel.code);
+    await openTab('Receive');
+    await openTab('Hand over');
+    await typePickupCode(otherParcel.code);
 
     expect(await screen.findByLabelText('Locker A3')).toBeOnTheScreen();
   });
+
+  test.each(['Clear selected parcel', /Check all parcels$/])(
+    'another parcel’s QR works right after %s',
+    async (buttonName) => {
+      const { point, operator, shipment } = await server.createReadyParcel();
+      const otherParcel = await server.createReadyParcel({ point, operator });
+      await startOperatorApp(operator);
+      await openHeldParcel(shipment);
+      await pressButton('Hand over');
+      await scanBarcode(otherParcel.code);
+      await screen.findByText('Wrong code');
+
+      await pressButton(buttonName);
+      await scanBarcode(otherParcel.code);
+
+      expect(await screen.findByLabelText('Locker A3')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('Verify ID', () => {
