@@ -26,6 +26,9 @@ export const LOGO_PATH =
   'M3 7a4 4 0 0 1 4-4h12.5a1.5 1.5 0 0 1 0 3H7.5A1.5 1.5 0 0 0 6 7.5v12a1.5 1.5 0 0 1-3 0z' +
   'M11 9h2.5v5l1.5-1 1.5 1V9H19a2 2 0 0 1 2 2v8a2 2 0 0 1-2 2h-8a2 2 0 0 1-2-2v-8a2 2 0 0 1 2-2z';
 
+const FAVICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill="${PALETTE.selectionStrong}" d="${LOGO_PATH}"/></svg>`;
+export const FAVICON_URL = `data:image/svg+xml,${encodeURIComponent(FAVICON_SVG)}`;
+
 export const STATUS_COLORS: Record<ShipmentStatus, string> = {
   created: PALETTE.secondaryText,
   in_transit: PALETTE.actionText,

@@ -1,9 +1,9 @@
-import { formatAddress, formatCode, formatLocalDay, type Parcel } from '@cornerpost/contracts';
+import { formatAddress, formatCode, formatLocalDateTime, type Parcel } from '@cornerpost/contracts';
 
 /** `parcel` must be ready. It stays collectable after its deadline, until the point returns it. */
 export function formatDeadline({ pickupDeadline, point }: Parcel, now: Date): string {
   return pickupDeadline && now < new Date(pickupDeadline)
-    ? `Collect by ${formatLocalDay(pickupDeadline, point.timezone)}`
+    ? `Collect by ${formatLocalDateTime(pickupDeadline, point.timezone)}`
     : 'Overdue: collect it now';
 }
 

@@ -160,6 +160,14 @@ describe('Parcel detail', () => {
     expect(screen.getByLabelText('Ready to collect, Not yet')).toBeVisible();
   });
 
+  test('changes to collected while it is open, without a push', async () => {
+    const { operator, code } = await openReadyParcel();
+
+    await operator.post('/handover', { code });
+
+    expect(await screen.findByText('Parcel collected')).toBeVisible();
+  });
+
   test('shares the code with the address and the deadline', async () => {
     await server.setClock('2049-01-08T10:00:00Z');
     const { code, services } = await openReadyParcel();
@@ -170,7 +178,7 @@ describe('Parcel detail', () => {
       `Cornerpost pickup code: ${formatCode(code)}`,
       'Parcel from Librería Norte',
       'Papelería Girona, Carrer de Girona 84, Barcelona',
-      'Collect by Fri 22 Jan',
+      'Collect by Fri 22 Jan, 11:00',
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatLocalDay, getLocalTime, normalizeTimezone } from './localTime';
+import { formatLocalDateTime, getLocalTime, normalizeTimezone } from './localTime';
 
 test.each([
   ['Europe/Madrid', { day: '2027-01-11', time: '00:30', weekdayIndex: 0 }],
@@ -8,8 +8,8 @@ test.each([
   expect(getLocalTime('2027-01-10T23:30:00Z', timezone)).toEqual(expected);
 });
 
-test('formats the calendar day in the given time zone', () => {
-  expect(formatLocalDay('2027-01-21T23:30:00Z', 'Europe/Madrid')).toBe('Fri 22 Jan');
+test('formats the day and time in the given time zone', () => {
+  expect(formatLocalDateTime('2027-01-21T23:30:00Z', 'Europe/Madrid')).toBe('Fri 22 Jan, 00:30');
 });
 
 test.each([

@@ -51,7 +51,8 @@ export function getLocalTime(instant: Date | string, timezone: string): LocalTim
   return { day, time: `${hour}:${minute}`, weekdayIndex: getISODay(parseISO(day)) - 1 };
 }
 
-/** Formats the calendar day of `instant` in `timezone`, as in "Fri 22 Jan". */
-export function formatLocalDay(instant: Date | string, timezone: string): string {
-  return format(parseISO(getLocalTime(instant, timezone).day), 'EEE d MMM');
+/** Formats `instant` in `timezone`, as in "Fri 22 Jan, 11:00". */
+export function formatLocalDateTime(instant: Date | string, timezone: string): string {
+  const { day, time } = getLocalTime(instant, timezone);
+  return `${format(parseISO(day), 'EEE d MMM')}, ${time}`;
 }

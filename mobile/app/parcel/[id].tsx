@@ -6,7 +6,7 @@ import { useParcels } from '@/hooks/useParcels';
 
 export default function ParcelRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const parcelsQuery = useParcels();
+  const parcelsQuery = useParcels(id);
   const parcel = parcelsQuery.data?.find((candidate) => candidate.id === id);
   return (
     <Screen

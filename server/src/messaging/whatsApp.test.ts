@@ -46,7 +46,7 @@ test.each(['ready', 'reminder'])('fills in the %s template', async (kind) => {
       'Papelería Girona',
       'Carrer de Girona 84, Barcelona',
       'Mon–Fri 09:00–20:30; Sat–Sun Closed',
-      'Fri 22 Jan',
+      'Fri 22 Jan, 00:30',
       'your pickup code and a photo ID',
     ],
     buttonParameter: 'pickup-token',

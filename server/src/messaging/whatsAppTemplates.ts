@@ -1,4 +1,4 @@
-import { formatAddress, formatLocalDay } from '@cornerpost/contracts';
+import { formatAddress, formatLocalDateTime } from '@cornerpost/contracts';
 import type { PhoneMessage, PickupNoticeContent } from './senders';
 import { listHoursLines, toSingleLine } from './text';
 
@@ -55,7 +55,7 @@ function listPickupDetails({ point, pickupDeadline, requireId }: PickupNoticeCon
   return [
     toParameter(formatAddress(point), MAX_ADDRESS_CHARACTERS),
     toParameter(listHoursLines(point).join('; '), MAX_HOURS_CHARACTERS),
-    formatLocalDay(pickupDeadline, point.timezone),
+    formatLocalDateTime(pickupDeadline, point.timezone),
     requireId ? 'your pickup code and a photo ID' : 'your pickup code',
   ];
 }

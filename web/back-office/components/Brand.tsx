@@ -1,11 +1,9 @@
-import { LOGO_PATH, PALETTE } from '@cornerpost/contracts';
+import { FAVICON_URL, LOGO_PATH, PALETTE } from '@cornerpost/contracts';
 import { Group, Text, ThemeIcon } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-const FAVICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill="${PALETTE.selectionStrong}" d="${LOGO_PATH}"/></svg>`;
-
 export function Favicon(): ReactNode {
-  return <link rel="icon" href={`data:image/svg+xml,${encodeURIComponent(FAVICON_SVG)}`} />;
+  return <link rel="icon" href={FAVICON_URL} />;
 }
 
 export function Brand({ nameClassName }: { nameClassName?: string }): ReactNode {

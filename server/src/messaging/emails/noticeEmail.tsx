@@ -1,4 +1,4 @@
-import { formatAddress, formatLocalDay, listHoursRows, PALETTE, type Point } from '@cornerpost/contracts';
+import { formatAddress, formatLocalDateTime, listHoursRows, PALETTE, type Point } from '@cornerpost/contracts';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import type { DeliveredNoticeContent, EmailContent, NoticeContent, PickupNoticeContent } from '../senders';
 import { buildPickupUrl, listHoursLines, NOTICE_HEADINGS, summarizeNotice, toSingleLine } from '../text';
@@ -28,7 +28,7 @@ function buildPickupEmail(content: PickupNoticeContent, publicUrl: string): Emai
   const { point, requireId } = content;
   const subject = summarizeNotice(content);
   const pickupUrl = buildPickupUrl(publicUrl, content.pickupToken);
-  const deadline = `Collect it by ${formatLocalDay(content.pickupDeadline, point.timezone)}.`;
+  const deadline = `Collect it by ${formatLocalDateTime(content.pickupDeadline, point.timezone)}.`;
   const requirement = requireId ? 'Bring your pickup code and a photo ID.' : 'Bring your pickup code. You need no ID.';
   const footnote = `${LINK_FOOTNOTE} Tracking number: ${content.trackingNo}.`;
   const pointLines = [point.name, formatAddress(point), ...listHoursLines(point)].map(toSingleLine);

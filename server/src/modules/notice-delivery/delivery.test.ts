@@ -31,7 +31,7 @@ describe('ready e-mail', () => {
       'Papelería Girona',
       'Carrer de Girona 84, Barcelona',
       '09:00–20:30',
-      'Collect it by Fri 22 Jan',
+      'Collect it by Fri 22 Jan, 11:00',
       'a photo ID',
       'https://cornerpost.example/pickup/',
     ]) {

@@ -1,4 +1,4 @@
-import { LOGO_PATH, PALETTE } from '@cornerpost/contracts';
+import { FAVICON_URL, LOGO_PATH, PALETTE } from '@cornerpost/contracts';
 import { html } from 'hono/html';
 import type { PropsWithChildren } from 'hono/jsx';
 import type { JSX } from 'hono/jsx/jsx-runtime';
@@ -13,9 +13,6 @@ const PAGE_POLICY = buildContentSecurityPolicy({
   'img-src': 'data:',
   'form-action': "'self'",
 });
-
-const ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path fill="${PALETTE.selectionStrong}" d="${LOGO_PATH}"/></svg>`;
-const ICON_URL = `data:image/svg+xml;base64,${btoa(ICON_SVG)}`;
 
 /** `title` appears in link previews and browser history, so it must hold nothing private. */
 export function Page({
@@ -32,7 +29,7 @@ export function Page({
         <meta name="format-detection" content="telephone=no" />
         {!isIndexed && <meta name="robots" content="noindex" />}
         <title>{`${title} · Cornerpost`}</title>
-        <link rel="icon" href={ICON_URL} />
+        <link rel="icon" href={FAVICON_URL} />
         <link rel="stylesheet" href={STYLESHEET_URL} />
       </head>
       <body>

@@ -29,7 +29,7 @@ describe('pickup page', () => {
     const { pickupPath } = await createNotifiedParcel();
 
     expect(await fetchHtml(pickupPath)).toMatch(
-      /Collect by Fri 22 Jan.*Papelería Girona.*Carrer de Girona 84.*09:00–20:30/s,
+      /Collect by Fri 22 Jan, 11:00.*Papelería Girona.*Carrer de Girona 84.*09:00–20:30/s,
     );
   });
 

@@ -1,7 +1,7 @@
 import {
   EVENT_LABELS,
   formatAddress,
-  formatLocalDay,
+  formatLocalDateTime,
   getLocalTime,
   getOpenState,
   getPendingEvents,
@@ -96,9 +96,7 @@ export function Timeline({ tracking: { events, status, point } }: { tracking: Tr
             </span>
             <div>
               <strong>{EVENT_LABELS[type]}</strong>
-              <time datetime={at}>
-                {formatLocalDay(at, point.timezone)}, {getLocalTime(at, point.timezone).time}
-              </time>
+              <time datetime={at}>{formatLocalDateTime(at, point.timezone)}</time>
             </div>
           </li>
         ))}

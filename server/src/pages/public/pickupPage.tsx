@@ -1,4 +1,4 @@
-import { formatCode, formatLocalDay } from '@cornerpost/contracts';
+import { formatCode, formatLocalDateTime } from '@cornerpost/contracts';
 import { raw } from 'hono/html';
 import type { JSX } from 'hono/jsx/jsx-runtime';
 import QRCode from 'qrcode';
@@ -33,7 +33,7 @@ export function PickupPage({ tracking, pickup, visit }: PickupPageProps): JSX.El
     );
   }
 
-  const deadlineDay = formatLocalDay(pickup.deadline, tracking.point.timezone);
+  const deadlineText = formatLocalDateTime(pickup.deadline, tracking.point.timezone);
   return (
     <Page title={heading}>
       <ParcelHeader heading={heading} tracking={tracking} />
@@ -48,7 +48,7 @@ export function PickupPage({ tracking, pickup, visit }: PickupPageProps): JSX.El
         <PickupQrCode code={pickup.code} />
         <p class="row">
           {pickup.requireId && <span class="badge tone-warning">ID required</span>}
-          <span>Collect by {deadlineDay}</span>
+          <span>Collect by {deadlineText}</span>
         </p>
         <p class="muted">Show this, or a screenshot, at the counter.</p>
       </section>
