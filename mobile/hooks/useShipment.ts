@@ -1,5 +1,7 @@
 import type { NewShipment, Page, Shipment } from '@cornerpost/contracts';
 import { useQuery, useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
 import { flattenPages, useShipmentsQueryKey, useStoredShipmentPage } from './useShipmentList';
 import { useWrite, type Write } from './useWrite';
 import { cancelShipment, createShipment, dispatchShipment, fetchShipment } from '@/apis/shipments';
@@ -36,11 +38,29 @@ export function useShipment(shipmentId: string): UseQueryResult<Shipment> {
   });
 }
 
+/** Keeps one idempotency key across edits, so that editing after a lost response cannot create a duplicate unnoticed. */
 export function useShipmentCreation(callbacks: {
   onSuccess: (shipment: Shipment) => void;
   onError: (error: Error) => void;
 }): Write<NewShipment> {
-  return useWrite({ send: createShipment, invalidates: [useShipmentsQueryKey()], ...callbacks });
+  const idempotencyKeyRef = useRef<string>(null);
+
+  async function sendShipment(newShipment: NewShipment): Promise<Shipment> {
+    idempotencyKeyRef.current ??= randomUUID();
+    try {
+      const shipment = await createShipment(newShipment, idempotencyKeyRef.current);
+      idempotencyKeyRef.current = null;
+      return shipment;
+    } catch (error) {
+      // The error tells the user of the earlier shipment, so their next attempt asks for a second one.
+      if (hasErrorCode(error, 'idempotency_key_reused')) {
+        idempotencyKeyRef.current = null;
+      }
+      throw error;
+    }
+  }
+
+  return useWrite({ send: sendShipment, invalidates: [useShipmentsQueryKey()], ...callbacks });
 }
 
 function useStatusChange(send: (shipmentId: string) => Promise<Shipment>, confirmation: string): Write<string> {

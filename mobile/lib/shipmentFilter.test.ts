@@ -10,6 +10,8 @@ test.each([
   [{ search: 'NUNEZ lucja' }, ['#1042']],
   [{ search: '7kq4-m2xd 9t' }, ['#1042']],
   [{ search: '#77' }, ['WEB-77']],
+  [{ search: '042' }, ['#1042']],
+  [{ search: '42' }, []],
   [{ search: 'null' }, []],
   [{ status: 'ready' }, ['WEB-77']],
   [{ status: 'ready', search: 'nunez' }, []],

@@ -3,11 +3,6 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
-/** Formats as "M" or "M · ID required". */
-export function formatPackage({ size, requireId }: Shipment): string {
-  return requireId ? `${size} · ID required` : size;
-}
-
 export function formatTrackingMessage({ orderRef, pointName, trackingUrl }: Shipment): string {
   return `Track your order ${orderRef} to ${pointName}: ${trackingUrl}`;
 }

@@ -21,6 +21,21 @@ export function foldSearchText(text: string): string {
     .trim();
 }
 
+/** The length of a trigram: the server's index finds anything shorter only at the start of a word. */
+export const MIN_INFIX_SEARCH_LENGTH = 3;
+
+interface ParsedSearch {
+  words: string[];
+  /** False when every word is shorter than MIN_INFIX_SEARCH_LENGTH. */
+  matchesInsideWords: boolean;
+}
+
+/** Splits `search` at the separators of the database's fold_search_text. */
+export function parseSearch(search = ''): ParsedSearch {
+  const words = search.match(/[^\s#-]+/g) ?? [];
+  return { words, matchesInsideWords: words.some((word) => word.length >= MIN_INFIX_SEARCH_LENGTH) };
+}
+
 /** Returns the first letters of the first and last words: "MG" for "Marta García". */
 export function getInitials(name: string): string {
   const letters = name
@@ -39,4 +54,9 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** The name is null once the recipient's data is erased. */
 export function formatRecipientName(recipientName: string | null): string {
   return recipientName ?? 'Name removed';
+}
+
+/** Formats as "M" or "M · ID required". */
+export function formatPackage({ size, requireId }: { size: string; requireId: boolean }): string {
+  return requireId ? `${size} · ID required` : size;
 }

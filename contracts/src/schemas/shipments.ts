@@ -57,7 +57,10 @@ export const newShipmentSchema = requireRecipientContact(
     orderRef: createTextSchema(MAX_ORDER_REF_LENGTH).min(1, 'Enter an order reference'),
     pointId: z.guid('Choose a pickup point').toLowerCase(),
     size: sizeSchema,
-    requireId: z.boolean().default(false),
+    requireId: z
+      .boolean()
+      .nullish()
+      .transform((value) => value ?? false),
   }),
 );
 export type NewShipmentInput = z.input<typeof newShipmentSchema>;
@@ -65,7 +68,11 @@ export type NewShipment = z.output<typeof newShipmentSchema>;
 
 export const shipmentListQuerySchema = pageQuerySchema.extend({
   status: shipmentStatusSchema.optional(),
-  search: searchSchema.optional().describe('Part of a tracking number, order reference or recipient name.'),
+  search: searchSchema
+    .optional()
+    .describe(
+      'Part of a tracking number, order reference or recipient name. One or two characters match only the start of a word.',
+    ),
 });
 export type ShipmentListQuery = z.infer<typeof shipmentListQuerySchema>;
 

@@ -15,6 +15,7 @@ import {
   SwitchRow,
 } from '@/components/core';
 import { COLORS } from '@/constants/design';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useShipmentForm } from '@/hooks/useShipmentForm';
 import { useUser } from '@/store/session';
 
@@ -28,8 +29,9 @@ interface NewShipmentFormProps {
 
 export function NewShipmentForm({ startsWithPhone, onCreated }: NewShipmentFormProps): ReactElement {
   const { control, setFocus, submit, isPending, error } = useShipmentForm(onCreated);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const footer = (
-    <BottomActionBar banner={<ErrorBanner error={error} onRetry={submit} />}>
+    <BottomActionBar banner={!isKeyboardOpen && <ErrorBanner error={error} onRetry={submit} />}>
       <Button label="Create shipment" isPending={isPending} onPress={submit} />
     </BottomActionBar>
   );
@@ -52,13 +54,13 @@ export function NewShipmentForm({ startsWithPhone, onCreated }: NewShipmentFormP
       <Controller
         control={control}
         name="requireId"
-        render={({ field: { value = false, onChange } }) => (
+        render={({ field: { value, onChange } }) => (
           <SwitchRow
             icon="badge"
             color={COLORS.warning}
             title="Require ID"
             subtitle="Staff photograph the collector’s ID"
-            value={value}
+            value={value ?? false}
             onChange={onChange}
           />
         )}

@@ -1,4 +1,4 @@
-import { formatRecipientName, type Shipment } from '@cornerpost/contracts';
+import { formatPackage, formatRecipientName, type Shipment } from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,7 +20,7 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useLabelPrinting } from '@/hooks/useLabelPrinting';
-import { formatPackage, formatTrackingMessage } from '@/lib/shipmentText';
+import { formatTrackingMessage } from '@/lib/shipmentText';
 
 const TITLE = 'Shipment created';
 

@@ -1,7 +1,15 @@
+import { MIN_INFIX_SEARCH_LENGTH, parseSearch } from '@cornerpost/contracts';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/core';
 import { isFilterActive, type ShipmentFilter } from '@/lib/shipmentFilter';
+
+function getNoMatchAdvice({ search }: ShipmentFilter): string {
+  const { words, matchesInsideWords } = parseSearch(search);
+  return words.length > 0 && !matchesInsideWords
+    ? `Type at least ${MIN_INFIX_SEARCH_LENGTH} characters to search inside a number or name.`
+    : 'Try another search or status.';
+}
 
 export function NoShipments({
   filter,
@@ -14,7 +22,7 @@ export function NoShipments({
     <EmptyState
       icon="search-off"
       title="No shipments match"
-      message="Try another search or status."
+      message={getNoMatchAdvice(filter)}
       action={{ label: 'Show all shipments', onPress: onClearFilter }}
     />
   ) : (

@@ -1,4 +1,11 @@
-import { canTransition, formatAddress, formatPhone, formatRecipientName, type Shipment } from '@cornerpost/contracts';
+import {
+  canTransition,
+  formatAddress,
+  formatPhone,
+  formatPackage,
+  formatRecipientName,
+  type Shipment,
+} from '@cornerpost/contracts';
 import type { ReactElement } from 'react';
 import { CancelShipmentAction } from './CancelShipmentAction';
 import { RecipientInitials } from './RecipientInitials';
@@ -20,7 +27,7 @@ import { COLORS } from '@/constants/design';
 import { useDeviceActions } from '@/hooks/useDeviceActions';
 import { useLabelPrinting } from '@/hooks/useLabelPrinting';
 import { canPrintLabel } from '@/lib/shipmentLabels';
-import { formatPackage, formatTrackingMessage } from '@/lib/shipmentText';
+import { formatTrackingMessage } from '@/lib/shipmentText';
 
 function formatContacts({ recipientEmail, recipientPhone }: Shipment): string {
   const contacts = [recipientEmail, recipientPhone && formatPhone(recipientPhone)].filter(Boolean);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { network, openTab, pressButton, pressControl, server, typeText } from '../harness';
+import { network, openKeyboard, openTab, pressButton, pressControl, server, typeText } from '../harness';
 import {
   choosePoint,
   createMerchantWithShipments,
@@ -123,6 +123,18 @@ describe('New shipment', () => {
     expect(network.listRequests('POST /shipments')).toEqual([]);
   });
 
+  test('hides the failure banner while the keyboard is open', async () => {
+    const { point } = await openShipmentForm();
+    await fillShipmentForm(point);
+    network.failNextRequest('POST /shipments', 'network');
+    await pressButton('Create shipment');
+    await screen.findByText('Cannot reach Cornerpost');
+
+    openKeyboard();
+
+    expect(screen.queryByText('Cannot reach Cornerpost')).toBeNull();
+  });
+
   test('sends one request for a double tap', async () => {
     const { point } = await openShipmentForm();
     await fillShipmentForm(point);
@@ -147,6 +159,34 @@ describe('New shipment', () => {
 
     await screen.findByText('Shipment created');
     expect(await fetchShipments(merchant)).toMatchObject([{ recipientName: 'Marta García', orderRef: '#1042' }]);
+  });
+
+  describe('edited after a lost response', () => {
+    async function submitEditAfterLostResponse() {
+      const { merchant, point } = await openShipmentForm();
+      await fillShipmentForm(point);
+      network.failNextRequest('POST /shipments', 'lost-response');
+      await pressButton('Create shipment');
+      await screen.findByText('Cannot reach Cornerpost');
+      await typeText('Order reference', '#1043');
+      await pressButton('Create shipment');
+      await screen.findByText('Already created, without your changes');
+      return merchant;
+    }
+
+    test('creates no duplicate', async () => {
+      const merchant = await submitEditAfterLostResponse();
+
+      expect(await fetchShipments(merchant)).toMatchObject([{ orderRef: '#1042' }]);
+    });
+
+    test('creates the edited shipment on the next attempt', async () => {
+      const merchant = await submitEditAfterLostResponse();
+
+      await submitShipmentForm();
+
+      expect(await fetchShipments(merchant)).toMatchObject([{ orderRef: '#1043' }, { orderRef: '#1042' }]);
+    });
   });
 
   test('creates a second shipment when the same values are entered again', async () => {

@@ -26,6 +26,15 @@ describe('Shipments', () => {
     expect(await screen.findByLabelText('Recipient name')).toBeVisible();
   });
 
+  test('asks for more characters when a short search finds nothing', async () => {
+    const { merchant } = await createMerchantWithShipments([{ orderRef: '#1001' }]);
+    await startMerchantApp(merchant);
+
+    await searchShipments('01');
+
+    expect(await screen.findByText('Type at least 3 characters to search inside a number or name.')).toBeVisible();
+  });
+
   test('filters by status', async () => {
     const { merchant, shipments } = await createMerchantWithShipments(TWO_ORDERS);
     await merchant.post(`/shipments/${shipments[0].id}/dispatch`);

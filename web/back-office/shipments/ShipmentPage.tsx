@@ -1,4 +1,4 @@
-import { formatPhone, getPickupDeadline, isFinalStatus } from '@cornerpost/contracts';
+import { formatPackage, formatPhone, getPickupDeadline, isFinalStatus } from '@cornerpost/contracts';
 import type { ShipmentRecord } from '@cornerpost/contracts/admin';
 import { Anchor } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
@@ -61,7 +61,7 @@ function ParcelPanel({ shipment }: { shipment: ShipmentRecord }): ReactNode {
               {shipment.pointName}, {shipment.pointCity}
             </Anchor>
           ),
-          Size: shipment.requireId ? `${shipment.size} · ID required` : shipment.size,
+          Size: formatPackage(shipment),
           Locker: shipment.lockerLabel,
           'Collect by': status === 'ready' && readyAt && formatTimestamp(getPickupDeadline(new Date(readyAt))),
         }}

@@ -23,6 +23,12 @@ describe('creation', () => {
     });
   });
 
+  test('reads a null requireId as false', async () => {
+    const shipment = await createShipment({ point, requireId: null });
+
+    expect(shipment.requireId).toBe(false);
+  });
+
   test('normalizes both contacts', async () => {
     const shipment = await createShipment({
       point,
