@@ -1,9 +1,9 @@
 import { formatAddress, formatCode, formatLocalDateTime, type Parcel } from '@cornerpost/contracts';
 
 /** `parcel` must be ready. It stays collectable after its deadline, until the point returns it. */
-export function formatDeadline({ pickupDeadline, point }: Parcel, now: Date): string {
+export function formatDeadline({ pickupDeadline, point }: Parcel, now: Date, separator = ' '): string {
   return pickupDeadline && now < new Date(pickupDeadline)
-    ? `Collect by ${formatLocalDateTime(pickupDeadline, point.timezone)}`
+    ? `Collect by${separator}${formatLocalDateTime(pickupDeadline, point.timezone)}`
     : 'Overdue: collect it now';
 }
 

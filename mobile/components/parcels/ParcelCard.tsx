@@ -18,6 +18,7 @@ import {
 import { OpenStateText } from '@/components/hours';
 import { COLORS, getTint, SPACING } from '@/constants/design';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/format';
 import { getLastEventTime } from '@/lib/parcelGroups';
@@ -57,6 +58,7 @@ function ParcelSummary({ parcel: { merchantName, trackingNo, status, point } }: 
 // The summary and the button are siblings: VoiceOver cannot reach a button inside another.
 function ReadyParcelCard({ parcel }: ParcelCardProps): ReactElement {
   const now = useNow();
+  const isCompact = useIsCompact();
   return (
     <Card variant="list" style={styles.readyCard}>
       <Touchable aria-label={describeParcel(parcel)} onPress={() => openParcel(parcel)} style={styles.summary}>
@@ -65,7 +67,7 @@ function ReadyParcelCard({ parcel }: ParcelCardProps): ReactElement {
       <Divider />
       <View style={styles.actions}>
         <AppText variant="caption" style={styles.deadline}>
-          {formatDeadline(parcel, now)}
+          {formatDeadline(parcel, now, isCompact ? ' ' : '\n')}
         </AppText>
         <Button
           label="Show code"
