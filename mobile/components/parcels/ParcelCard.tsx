@@ -17,8 +17,8 @@ import {
 } from '@/components/core';
 import { OpenStateText } from '@/components/hours';
 import { COLORS, getTint, SPACING } from '@/constants/design';
-import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useNow } from '@/hooks/useNow';
 import { joinDetails } from '@/lib/format';
 import { getLastEventTime } from '@/lib/parcelGroups';
