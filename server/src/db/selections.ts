@@ -1,5 +1,6 @@
 import type { ShipmentEvent } from '@cornerpost/contracts';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import { merchants, notices, points, shipmentEvents, shipments, users } from './schema';
 
 export const pointSelection = {
@@ -36,6 +37,20 @@ export const parcelSelection = {
   status: shipments.status,
   requireId: shipments.requireId,
   readyAt: shipments.readyAt,
+};
+
+/** A linked user is reached only at the contacts that they have verified. */
+function buildAddressSelection(userColumn: PgColumn, shipmentColumn: PgColumn): SQL<string | null> {
+  return sql`case when ${users.id} is null then ${shipmentColumn} else ${userColumn} end`;
+}
+
+/** The query must left-join the user to whom the shipment is linked. */
+export const recipientSelection = {
+  userId: users.id,
+  addresses: {
+    email: buildAddressSelection(users.email, shipments.recipientEmail),
+    whatsapp: buildAddressSelection(users.phone, shipments.recipientPhone),
+  },
 };
 
 export const noticeSelection = {

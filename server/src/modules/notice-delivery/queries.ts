@@ -1,20 +1,18 @@
-import type { NoticeChannel, NoticeKind, Point } from '@cornerpost/contracts';
+import type { NoticeChannel, NoticeKind, NotifyChannel, Point } from '@cornerpost/contracts';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Executor } from '../../db/client';
-import { merchants, notices, points, shipments } from '../../db/schema';
-import { parcelSelection } from '../../db/selections';
-import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
+import { merchants, notices, points, shipments, users } from '../../db/schema';
+import { parcelSelection, recipientSelection } from '../../db/selections';
+import { bindParameter, prepareStatement } from '../../db/statements';
 import type { NoticeJob } from '../../jobs/queue';
 
+/** A notice with its parcel and its recipient. */
 export interface ClaimedNotice {
   id: string;
   shipmentId: string;
   channel: NoticeChannel;
   kind: NoticeKind;
   pushSessionId: string | null;
-}
-
-interface NoticeParcel {
   trackingNo: string;
   merchantName: string;
   point: Point;
@@ -22,48 +20,50 @@ interface NoticeParcel {
   readyAt: Date | null;
   /** Null unless the parcel is ready. */
   pickupNonce: Buffer | null;
+  userId: string | null;
+  addresses: Record<NotifyChannel, string | null>;
 }
 
-const claimAttemptStatement = prepareStatement('claim_notice_attempt', (db) =>
-  db
-    .update(notices)
-    .set({ attempts: bindParameter('attempt'), dueAt: bindParameter('now') })
-    .where(
-      and(
-        eq(notices.id, bindParameter('noticeId')),
-        eq(notices.status, 'queued'),
-        eq(sql`${notices.attempts} + 1`, bindParameter('attempt')),
-      ),
-    )
-    .returning({
-      id: notices.id,
-      shipmentId: notices.shipmentId,
-      channel: notices.channel,
-      kind: notices.kind,
-      pushSessionId: notices.pushSessionId,
-    }),
-);
+const claimAttemptStatement = prepareStatement('claim_notice_attempt', (db) => {
+  const claimedNotice = db.$with('claimed_notice').as(
+    db
+      .update(notices)
+      .set({ attempts: bindParameter('attempt'), dueAt: bindParameter('now') })
+      .where(
+        and(
+          eq(notices.id, bindParameter('noticeId')),
+          eq(notices.status, 'queued'),
+          eq(sql`${notices.attempts} + 1`, bindParameter('attempt')),
+        ),
+      )
+      .returning(),
+  );
+  return db
+    .with(claimedNotice)
+    .select({
+      id: claimedNotice.id,
+      shipmentId: claimedNotice.shipmentId,
+      channel: claimedNotice.channel,
+      kind: claimedNotice.kind,
+      pushSessionId: claimedNotice.pushSessionId,
+      ...parcelSelection,
+      pickupNonce: shipments.pickupNonce,
+      ...recipientSelection,
+    })
+    .from(claimedNotice)
+    .innerJoin(shipments, eq(shipments.id, claimedNotice.shipmentId))
+    .innerJoin(merchants, eq(merchants.id, shipments.merchantId))
+    .innerJoin(points, eq(points.id, shipments.pointId))
+    .leftJoin(users, eq(users.id, shipments.recipientUserId));
+});
 
-/** Counts the attempt. Of several jobs for one attempt, only the first gets the notice. */
+/**
+ * Counts the attempt. Of several jobs for one attempt, only the first gets the notice.
+ * The nonce and the addresses come from one snapshot, so a contact correction never sends its new link to the old contact.
+ */
 export async function claimAttempt(db: Executor, job: NoticeJob, now: Date): Promise<ClaimedNotice | undefined> {
   const [notice] = await claimAttemptStatement(db, { ...job, now });
   return notice;
-}
-
-const selectParcelStatement = prepareStatement('select_notice_parcel', (db) =>
-  db
-    .select({
-      ...parcelSelection,
-      pickupNonce: shipments.pickupNonce,
-    })
-    .from(shipments)
-    .innerJoin(merchants, eq(merchants.id, shipments.merchantId))
-    .innerJoin(points, eq(points.id, shipments.pointId))
-    .where(eq(shipments.id, bindParameter('shipmentId'))),
-);
-
-export async function selectNoticeParcel(db: Executor, shipmentId: string): Promise<NoticeParcel> {
-  return getOnlyRow(await selectParcelStatement(db, { shipmentId }));
 }
 
 const markSentStatement = prepareStatement('mark_notice_sent', (db) =>

@@ -4,33 +4,29 @@ import type { Dependencies } from '../../dependencies';
 import type { NoticeJob } from '../../jobs/queue';
 import { sendNoticeMessage } from '../../messaging/notice';
 import { SendError, type NoticeContent } from '../../messaging/senders';
-import { hashToken } from '../../secrets';
-import { getRecipient, recordSendFailure } from '../notices/service';
+import { hashToken, type Keys } from '../../secrets';
+import { recordSendFailure } from '../notices/service';
 import { derivePickupToken } from '../pickup-codes/service';
 import { listPushDevices } from '../push-tokens/service';
-import { claimAttempt, deleteNotice, markNoticeSent, selectNoticeParcel, type ClaimedNotice } from './queries';
+import { claimAttempt, deleteNotice, markNoticeSent, type ClaimedNotice } from './queries';
 
 /** Returns null if the notice announces a parcel that is no longer ready. */
-async function loadContent(
-  { db, config }: Dependencies,
-  { shipmentId, kind }: ClaimedNotice,
-): Promise<NoticeContent | null> {
-  const { pickupNonce, readyAt, requireId, ...parcel } = await selectNoticeParcel(db, shipmentId);
+function buildContent(keys: Keys, notice: ClaimedNotice): NoticeContent | null {
+  const { kind, trackingNo, merchantName, point, requireId, readyAt, pickupNonce } = notice;
   if (kind === 'delivered') {
-    return { ...parcel, kind };
+    return { kind, trackingNo, merchantName, point };
   }
   if (!pickupNonce || !readyAt) {
     return null;
   }
-  const pickupToken = derivePickupToken(config.keys, pickupNonce);
-  return { ...parcel, kind, requireId, pickupToken, pickupDeadline: getPickupDeadline(readyAt) };
+  const pickupToken = derivePickupToken(keys, pickupNonce);
+  return { kind, trackingNo, merchantName, point, requireId, pickupToken, pickupDeadline: getPickupDeadline(readyAt) };
 }
 
 async function resolveAddress(
   { db }: Dependencies,
-  { shipmentId, channel, pushSessionId }: ClaimedNotice,
+  { channel, addresses, userId, pushSessionId }: ClaimedNotice,
 ): Promise<string | null> {
-  const { addresses, userId } = await getRecipient(db, shipmentId);
   if (channel !== 'push') {
     return addresses[channel];
   }
@@ -50,8 +46,7 @@ export async function sendNotice(deps: Dependencies, job: NoticeJob): Promise<vo
   if (!notice) {
     return;
   }
-  // Content before address: a contact correction in between must not send the new link to the old contact.
-  const content = await loadContent(deps, notice);
+  const content = buildContent(deps.config.keys, notice);
   const address = await resolveAddress(deps, notice);
   if (!content || (notice.channel === 'push' && !address)) {
     return deleteNotice(deps.db, notice.id);
@@ -66,7 +61,7 @@ export async function sendNotice(deps: Dependencies, job: NoticeJob): Promise<vo
 
   let messageId: string | null;
   try {
-    messageId = await sendNoticeMessage(deps, { ...notice, address, content });
+    messageId = await sendNoticeMessage(deps, { channel: notice.channel, shipmentId: notice.shipmentId, address, content });
   } catch (error) {
     return handleSendError(deps, notice.id, error);
   }

@@ -1,9 +1,8 @@
 import type { Notice, NotifyChannel, ShipmentStatus } from '@cornerpost/contracts';
 import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor, Transaction } from '../../db/client';
 import { notices, shipments, users } from '../../db/schema';
-import { noticeSelection } from '../../db/selections';
+import { noticeSelection, recipientSelection } from '../../db/selections';
 import { bindColumns, bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 import { buildAddJobCall } from '../../jobs/queue';
 
@@ -33,22 +32,9 @@ function buildSendJobCall(runAt?: SQLWrapper): SQL {
     else ${buildAddJobCall('send_phone_notice', payload, runAt, priority)} end`;
 }
 
-/** A linked user is reached only at the contacts that they have verified. */
-function buildAddressSelection(userColumn: PgColumn, shipmentColumn: PgColumn): SQL<string | null> {
-  return sql`case when ${users.id} is null then ${shipmentColumn} else ${userColumn} end`;
-}
-
 const selectRecipientStatement = prepareStatement('select_notice_recipient', (db) =>
   db
-    .select({
-      shipmentStatus: shipments.status,
-      userId: users.id,
-      notifyChannel: users.notifyChannel,
-      addresses: {
-        email: buildAddressSelection(users.email, shipments.recipientEmail),
-        whatsapp: buildAddressSelection(users.phone, shipments.recipientPhone),
-      },
-    })
+    .select({ shipmentStatus: shipments.status, notifyChannel: users.notifyChannel, ...recipientSelection })
     .from(shipments)
     .leftJoin(users, eq(users.id, shipments.recipientUserId))
     .where(eq(shipments.id, bindParameter('shipmentId'))),

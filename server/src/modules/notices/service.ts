@@ -19,7 +19,7 @@ import {
   type Recipient,
 } from './queries';
 
-export { deleteShipmentNotices as eraseNotices, selectRecipient as getRecipient } from './queries';
+export { deleteShipmentNotices as eraseNotices } from './queries';
 
 const RETRY_DELAYS_SECONDS = [10, 5 * 60, 60 * 60];
 // Far longer than an attempt can take.
