@@ -61,7 +61,12 @@ export async function sendNotice(deps: Dependencies, job: NoticeJob): Promise<vo
 
   let messageId: string | null;
   try {
-    messageId = await sendNoticeMessage(deps, { channel: notice.channel, shipmentId: notice.shipmentId, address, content });
+    messageId = await sendNoticeMessage(deps, {
+      channel: notice.channel,
+      shipmentId: notice.shipmentId,
+      address,
+      content,
+    });
   } catch (error) {
     return handleSendError(deps, notice.id, error);
   }

@@ -1,24 +1,21 @@
-import type { NewShipment, Shipment, ShipmentListQuery } from '@cornerpost/contracts';
+import type { Point, Shipment, ShipmentListQuery } from '@cornerpost/contracts';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client';
 import { matchRowsAfterCursor } from '../../db/pagination';
 import { merchants, points, shipments } from '../../db/schema';
 import { matchSearchWords } from '../../db/search';
 import { eventsSelection } from '../../db/selections';
-import { bindColumns, bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
+import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
 
 export interface ShipmentRow extends Omit<Shipment, 'trackingUrl' | 'createdAt'> {
   shareToken: string;
   createdAt: Date;
 }
 
-interface NewShipmentRow extends NewShipment {
-  id: string;
-  trackingNo: string;
-  shareToken: string;
-  merchantId: string;
-  recipientUserId: string | null;
-  createdAt: Date;
+interface Destination {
+  isMerchantActive: boolean;
+  /** Null when the point does not exist. */
+  point: (Pick<Point, 'name' | 'address' | 'city'> & { active: boolean }) | null;
 }
 
 const shipmentSelection = {
@@ -79,30 +76,17 @@ export async function selectShipmentPage(
     .limit(query.limit + 1);
 }
 
-const selectActiveFlagsStatement = prepareStatement('select_merchant_and_point_active', (db) =>
+const selectDestinationStatement = prepareStatement('select_shipment_destination', (db) =>
   db
-    .select({ isMerchantActive: merchants.active, isPointActive: points.active })
+    .select({
+      isMerchantActive: merchants.active,
+      point: { name: points.name, address: points.address, city: points.city, active: points.active },
+    })
     .from(merchants)
     .leftJoin(points, eq(points.id, bindParameter('pointId')))
     .where(eq(merchants.id, bindParameter('merchantId'))),
 );
 
-/** `isPointActive` is null when the point does not exist. */
-export async function selectActiveFlags(
-  tx: Transaction,
-  merchantId: string,
-  pointId: string,
-): Promise<{ isMerchantActive: boolean; isPointActive: boolean | null }> {
-  return getOnlyRow(await selectActiveFlagsStatement(tx, { merchantId, pointId }));
-}
-
-const insertShipmentStatement = prepareStatement('insert_shipment', (db) =>
-  db.insert(shipments).values({
-    ...bindColumns('id', 'trackingNo', 'shareToken', 'merchantId', 'orderRef', 'pointId', 'size', 'requireId'),
-    ...bindColumns('recipientName', 'recipientPhone', 'recipientEmail', 'recipientUserId', 'createdAt'),
-  }),
-);
-
-export async function insertShipment(tx: Transaction, shipment: NewShipmentRow): Promise<void> {
-  await insertShipmentStatement(tx, shipment);
+export async function selectDestination(tx: Transaction, merchantId: string, pointId: string): Promise<Destination> {
+  return getOnlyRow(await selectDestinationStatement(tx, { merchantId, pointId }));
 }

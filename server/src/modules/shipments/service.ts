@@ -4,6 +4,7 @@ import {
   TRACKING_NO_LENGTH,
   type NewShipment,
   type Page,
+  type Point,
   type Shipment,
   type ShipmentListQuery,
 } from '@cornerpost/contracts';
@@ -16,7 +17,7 @@ import { generateToken } from '../../secrets';
 import { claimIdempotencyKey } from '../idempotency/service';
 import { findRecipientUserId } from '../recipients/service';
 import { lockShipmentById, recordCreation, transitionShipment } from '../transitions/service';
-import { insertShipment, selectActiveFlags, selectShipment, selectShipmentPage, type ShipmentRow } from './queries';
+import { selectDestination, selectShipment, selectShipmentPage, type ShipmentRow } from './queries';
 
 function generateTrackingNo(): string {
   return Array.from(
@@ -49,14 +50,21 @@ export async function listShipments(
   );
 }
 
-async function assertAcceptsShipments(tx: Transaction, merchantId: string, pointId: string): Promise<void> {
-  const { isMerchantActive, isPointActive } = await selectActiveFlags(tx, merchantId, pointId);
-  if (!isMerchantActive) {
+/** Returns the point, if both it and the merchant take new shipments. */
+async function requireActivePoint(
+  tx: Transaction,
+  merchantId: string,
+  pointId: string,
+): Promise<Pick<Point, 'name' | 'address' | 'city'>> {
+  const destination = await selectDestination(tx, merchantId, pointId);
+  if (!destination.isMerchantActive) {
     throw new DomainError('merchant_inactive', `merchant ${merchantId} is inactive`);
   }
-  if (!requireFound(isPointActive, `point ${pointId}`)) {
+  const point = requireFound(destination.point, `point ${pointId}`);
+  if (!point.active) {
     throw new DomainError('point_inactive', `point ${pointId} is inactive`);
   }
+  return point;
 }
 
 export async function createShipment(
@@ -65,7 +73,7 @@ export async function createShipment(
   input: NewShipment,
   idempotencyKey?: string,
 ): Promise<Shipment> {
-  const shipmentId = await runTransaction(deps.db, async (tx) => {
+  const row = await runTransaction<ShipmentRow>(deps.db, async (tx) => {
     const id = randomUUID();
     const replayedId = await claimIdempotencyKey(deps, tx, {
       key: idempotencyKey,
@@ -74,24 +82,24 @@ export async function createShipment(
       resourceId: id,
     });
     if (replayedId) {
-      return replayedId;
+      return requireFound(await selectShipment(tx, merchantId, replayedId), `shipment ${replayedId}`);
     }
 
-    await assertAcceptsShipments(tx, merchantId, input.pointId);
-    const shipment = {
-      ...input,
-      id,
-      merchantId,
-      trackingNo: generateTrackingNo(),
-      shareToken: generateToken(),
-      recipientUserId: await findRecipientUserId(tx, input),
-      createdAt: deps.clock.now(),
+    const point = await requireActivePoint(tx, merchantId, input.pointId);
+    const recipientUserId = await findRecipientUserId(tx, input);
+    const createdAt = deps.clock.now();
+    const shipment = { id, trackingNo: generateTrackingNo(), shareToken: generateToken(), createdAt, ...input };
+    await recordCreation(tx, { merchantId, recipientUserId, ...shipment }, userId);
+    return {
+      pointName: point.name,
+      pointAddress: point.address,
+      pointCity: point.city,
+      status: 'created',
+      events: [{ type: 'created', at: createdAt.toISOString() }],
+      ...shipment,
     };
-    await insertShipment(tx, shipment);
-    await recordCreation(tx, shipment, userId);
-    return id;
   });
-  return getShipment(deps, merchantId, shipmentId);
+  return toShipment(deps, row);
 }
 
 /** Dispatches or cancels. Repeating the last transition changes nothing, so a client can retry it. */

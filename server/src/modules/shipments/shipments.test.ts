@@ -29,6 +29,14 @@ describe('creation', () => {
     expect(shipment.requireId).toBe(false);
   });
 
+  test('returns the shipment as a later read does', async () => {
+    const merchant = await signInMerchant();
+
+    const { body: shipment } = await merchant.post('/shipments', buildShipmentInput(point));
+
+    expect((await merchant.get(`/shipments/${shipment.id}`)).body).toEqual(shipment);
+  });
+
   test('normalizes both contacts', async () => {
     const shipment = await createShipment({
       point,

@@ -1,26 +1,24 @@
-import {
-  canTransition,
-  getTransitionEvents,
-  isFinalStatus,
-  type ShipmentEventType,
-  type ShipmentStatus,
-} from '@cornerpost/contracts';
+import { canTransition, getTransitionEvents, isFinalStatus, type ShipmentStatus } from '@cornerpost/contracts';
 import type { Transaction } from '../../db/client';
 import type { Dependencies } from '../../dependencies';
 import { DomainError, requireFound } from '../../errors';
 import type { Keys } from '../../secrets';
 import { queueNotices } from '../notices/service';
 import { generatePickupSecrets } from '../pickup-codes/service';
-import { queueWebhooks } from '../webhooks/service';
-import { insertEvent, lockShipmentById, updateState, type LockedShipment, type ShipmentState } from './queries';
+import {
+  insertShipmentWithEvents,
+  lockShipmentById,
+  updateStateWithEvents,
+  type LockedShipment,
+  type NewShipmentRow,
+  type ShipmentState,
+} from './queries';
 
 export { lockShipmentByCodeHash, lockShipmentById, lockShipmentByTrackingNo, type LockedShipment } from './queries';
 
 type Transition = { actorUserId: string | null } & (
   { to: 'ready'; lockerId: string } | { to: 'in_transit' | 'delivered' | 'cancelled' | 'returned' }
 );
-
-const POINT_EVENT_TYPES: ShipmentEventType[] = ['received', 'ready', 'delivered', 'returned'];
 
 export function createStatusError(status: ShipmentStatus, expected: string, lockerLabel?: string): DomainError {
   return new DomainError('invalid_status', `shipment.status is ${status}; expected ${expected}`, {
@@ -73,33 +71,27 @@ export async function transitionShipment(
 
   const at = deps.clock.now();
   const state = getNextState(deps.config.keys, shipment, transition, at);
-  await updateState(tx, shipment.id, state);
-
-  for (const type of getTransitionEvents(shipment.status, to)) {
-    const location = POINT_EVENT_TYPES.includes(type)
-      ? { pointId: shipment.pointId, lockerId: state.lockerId ?? shipment.lockerId }
-      : { pointId: null, lockerId: null };
-    await insertEvent(tx, { shipmentId: shipment.id, type, actorUserId, at, ...location });
-  }
+  await updateStateWithEvents(tx, shipment.id, state, {
+    eventTypes: getTransitionEvents(shipment.status, to),
+    eventLockerId: state.lockerId ?? shipment.lockerId,
+    actorUserId,
+    at,
+  });
   if (to === 'ready' || to === 'delivered') {
     await queueNotices(deps, tx, { shipmentId: shipment.id, kind: to });
   }
-  await queueWebhooks(tx, shipment, to);
 }
 
-/** Records the first status of a shipment that the transaction has just inserted. */
+/** Writes a shipment in its first status, with that status's event and queued jobs. */
 export async function recordCreation(
   tx: Transaction,
-  shipment: { id: string; merchantId: string; createdAt: Date },
+  shipment: NewShipmentRow,
   actorUserId: string | null,
 ): Promise<void> {
-  await insertEvent(tx, {
-    shipmentId: shipment.id,
-    type: 'created',
+  await insertShipmentWithEvents(tx, shipment, {
+    eventTypes: ['created'],
+    eventLockerId: null,
     actorUserId,
     at: shipment.createdAt,
-    pointId: null,
-    lockerId: null,
   });
-  await queueWebhooks(tx, shipment, 'created');
 }

@@ -1,8 +1,8 @@
-import type { ShipmentStatus, WebhookDelivery } from '@cornerpost/contracts';
+import type { WebhookDelivery } from '@cornerpost/contracts';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/client';
 import { webhookEndpoints } from '../../db/schema';
-import { bindParameter, getOnlyRow, prepareStatement } from '../../db/statements';
+import { getOnlyRow } from '../../db/statements';
 import { buildAddJobCall, type WebhookJob } from '../../jobs/queue';
 
 export type EndpointRow = typeof webhookEndpoints.$inferSelect;
@@ -45,28 +45,6 @@ export async function updateLastDelivery(
   lastDelivery: WebhookDelivery,
 ): Promise<void> {
   await db.update(webhookEndpoints).set({ lastDelivery }).where(eq(webhookEndpoints.id, endpointId));
-}
-
-const insertDeliveryJobsStatement = prepareStatement('insert_webhook_jobs', (db) => {
-  const payload = sql`json_build_object(
-    'endpointId', ${webhookEndpoints.id},
-    'shipmentId', ${bindParameter('shipmentId')}::uuid,
-    'status', ${bindParameter('status')}::text,
-    'failureCount', 0
-  )`;
-  return db
-    .select({ jobId: buildAddJobCall('deliver_webhook', payload) })
-    .from(webhookEndpoints)
-    .where(eq(webhookEndpoints.merchantId, bindParameter('merchantId')));
-});
-
-/** Queues one job for each endpoint of the shipment's merchant. */
-export async function insertDeliveryJobs(
-  tx: Transaction,
-  shipment: { id: string; merchantId: string },
-  status: ShipmentStatus,
-): Promise<void> {
-  await insertDeliveryJobsStatement(tx, { shipmentId: shipment.id, merchantId: shipment.merchantId, status });
 }
 
 export async function insertRetryJob(db: Executor, job: WebhookJob, runAt?: Date): Promise<void> {

@@ -16,7 +16,6 @@ import { hasPrivateHost } from './privateHosts';
 import { deleteEndpoint, insertEndpoint, selectEndpoints, updateLastDelivery, type EndpointRow } from './queries';
 
 export {
-  insertDeliveryJobs as queueWebhooks,
   insertRetryJob as queueWebhookRetry,
   selectEndpoint as findWebhookEndpoint,
   type EndpointRow,
