@@ -4,7 +4,7 @@ import packageJson from './package.json';
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/jobMain.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -33,7 +33,7 @@ export interface WhatsAppConfig {
   accessToken: string;
 }
 
-interface ProductionConfig extends Config {
+export interface ProductionConfig extends Config {
   smtp: SmtpConfig;
   whatsApp: WhatsAppConfig;
   /** Null disables metrics. */

@@ -1,17 +1,16 @@
+import { destination } from 'pino';
 import { createApp } from './app';
 import { runCommand } from './command';
 import { loadConfig } from './config';
-import { connectDatabase } from './db/client';
 import { migrateDatabase } from './db/migrations';
-import { systemClock, type Dependencies } from './dependencies';
-import { startJobRunner } from './jobs/runner';
+import { startJobThread } from './jobs/thread';
 import { createLogger } from './logger';
-import { createSmtpSender } from './messaging/smtp';
-import { createWebhookSender } from './messaging/webhookSender';
-import { createWhatsAppMessenger } from './messaging/whatsApp';
 import { startMetricsServer } from './metrics';
+import { createProductionDependencies } from './productionDependencies';
 import { startServer } from './server';
 
+// build.ts writes it beside this module's bundle.
+const JOB_SCRIPT = new URL('jobMain.js', import.meta.url);
 // Below the 30 seconds after which orchestrators commonly send SIGKILL.
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -24,22 +23,14 @@ await runCommand(async () => {
   const config = loadConfig(process.env);
   await migrateDatabase(config.databaseUrl);
 
-  const logger = createLogger();
-  const deps: Dependencies = {
-    config,
-    logger,
-    clock: systemClock,
-    db: connectDatabase(config.databaseUrl, logger),
-    emailSender: createSmtpSender(config.smtp),
-    messenger: createWhatsAppMessenger(config.whatsApp),
-    webhookSender: createWebhookSender(),
-    pushSender: null,
-  };
+  const logDestination = destination({ sync: false });
+  const logger = createLogger(logDestination);
+  const deps = createProductionDependencies(config, logger);
   const terminationSignal = waitForTerminationSignal();
   // Listen first, so that a port in use ends the process before it has taken a job.
   const metricsServer = config.metrics && (await startMetricsServer(deps, config.metrics));
   const server = await startServer(config, createApp(deps, metricsServer?.observeRequest));
-  const jobRunner = await startJobRunner(deps);
+  const jobRunner = await startJobThread(JOB_SCRIPT, logger, logDestination);
   logger.info(
     { port: server.port, metricsPort: metricsServer?.port, transport: config.transport.mode },
     'server started',
