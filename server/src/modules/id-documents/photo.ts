@@ -10,6 +10,8 @@ const MAX_CONCURRENT_PHOTOS = 2;
 
 // Each photo is decoded once, so the operation cache would only keep IDs in memory.
 sharp.cache(false);
+// Threads for each photo. Every further one needs buffers of its own, and takes a core from requests.
+sharp.concurrency(1);
 
 // Bounds the memory of decoded photos, and leaves two of Node's four pool threads for DNS, files and compression.
 const encodingQueue = pLimit(MAX_CONCURRENT_PHOTOS);
@@ -27,7 +29,8 @@ export async function sanitizeIdPhoto(base64Photo: string): Promise<Buffer> {
     return await encodingQueue(() =>
       sharp(photo, { failOn: 'error', limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
         .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-        .jpeg({ quality: 75 })
+        // Optimized Huffman tables would need the whole decoded photo in memory at once.
+        .jpeg({ quality: 75, optimizeCoding: false })
         .toBuffer(),
     );
   } catch {

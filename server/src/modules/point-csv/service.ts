@@ -108,10 +108,11 @@ export async function importPoints(
   return { createdCount: newPoints.length, skippedCount: points.length - newPoints.length, errors };
 }
 
-export async function exportPoints(deps: Dependencies): Promise<string> {
-  let text = formatPointCsvHeader();
+export async function exportPoints(deps: Dependencies): Promise<Buffer<ArrayBuffer>> {
+  // A concatenated string would keep every cell and delimiter on the heap as an object of its own.
+  const chunks = [Buffer.from(formatPointCsvHeader())];
   for await (const batch of iterateBatches(await listAllPoints(deps))) {
-    text += formatPointCsvRows(batch);
+    chunks.push(Buffer.from(formatPointCsvRows(batch)));
   }
-  return text;
+  return Buffer.concat(chunks);
 }
