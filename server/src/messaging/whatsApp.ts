@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { WhatsAppConfig } from '../config';
 import { SEND_TIMEOUT_MS, SendError, type Messenger, type PhoneMessage } from './senders';
@@ -44,17 +48,18 @@ function buildRequestBody(message: PhoneMessage): object {
   };
 }
 
-async function postMessage(config: WhatsAppConfig, message: PhoneMessage): Promise<Response> {
-  const body = JSON.stringify(buildRequestBody(message));
+/** Follows no redirect. `fetch` would take more CPU time, and load a second HTTP stack into each thread. */
+async function postMessage(config: WhatsAppConfig, message: PhoneMessage): Promise<{ status?: number; body: unknown }> {
+  const url = new URL(`${config.apiUrl}/${config.phoneNumberId}/messages`);
+  const headers = { Authorization: `Bearer ${config.accessToken}`, 'Content-Type': 'application/json' };
+  const requestBody = JSON.stringify(buildRequestBody(message));
   const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
   try {
-    return await fetch(`${config.apiUrl}/${config.phoneNumberId}/messages`, {
-      method: 'POST',
-      headers: { Authorization: `Bearer ${config.accessToken}`, 'Content-Type': 'application/json' },
-      body,
-      redirect: 'error',
-      signal,
-    });
+    const request = (url.protocol === 'https:' ? https : http).request(url, { method: 'POST', headers, signal });
+    // Without a listener, an error after the response has arrived would end the process.
+    request.on('error', () => {}).end(requestBody);
+    const [response] = (await once(request, 'response')) as [http.IncomingMessage];
+    return { status: response.statusCode, body: await json(response).catch(() => null) };
   } catch {
     throw signal.aborted
       ? new SendError('WhatsApp timeout', `the Cloud API did not answer within ${SEND_TIMEOUT_MS} ms`)
@@ -65,8 +70,7 @@ async function postMessage(config: WhatsAppConfig, message: PhoneMessage): Promi
 export function createWhatsAppMessenger(config: WhatsAppConfig): Messenger {
   return {
     async send(message) {
-      const response = await postMessage(config, message);
-      const body: unknown = await response.json().catch(() => null);
+      const { status, body } = await postMessage(config, message);
       const acceptance = acceptanceSchema.safeParse(body);
       if (acceptance.success) {
         return acceptance.data.messages[0].id;
@@ -74,10 +78,7 @@ export function createWhatsAppMessenger(config: WhatsAppConfig): Messenger {
       const refusal = refusalSchema.safeParse(body);
       throw refusal.success
         ? createWhatsAppError(refusal.data.error.code)
-        : new SendError(
-            `WhatsApp HTTP ${response.status}`,
-            'the response holds neither a message id nor an error code',
-          );
+        : new SendError(`WhatsApp HTTP ${status}`, 'the response holds neither a message id nor an error code');
     },
   };
 }
