@@ -8,6 +8,8 @@ export const MAX_CSV_ROWS = 50_000;
 const MAX_COLUMNS = 500;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
+// At least HEADER_SEARCH_ROWS, so that the first batch holds the header.
+const PARSED_ROWS_PER_BATCH = 500;
 const HEADER_SEARCH_CHARACTERS = 64_000;
 // Bounds the work on a file of line breaks, and still allows an empty row after every row.
 const MAX_PARSED_ROWS = 2 * MAX_CSV_ROWS + HEADER_SEARCH_ROWS;
@@ -46,10 +48,29 @@ function decodeUtf8(bytes: ArrayBuffer): string {
   }
 }
 
-function parseRows(text: string, delimiter: string, maxRowCount: number): Papa.ParseResult<string[]> {
+function parseRows(text: string, delimiter: string, maxRowCount: number, offset = 0): Papa.ParseResult<string[]> {
   // Splitting on LF reads CRLF and mixed line endings too, because cells are trimmed.
   const newline = /\r?\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
-  return Papa.parse<string[]>(text, { delimiter, newline, preview: maxRowCount, fastMode: false });
+  return Papa.parse<string[]>(text.slice(offset), { delimiter, newline, preview: maxRowCount, fastMode: false });
+}
+
+/** Splits each batch into cells only when it is requested. Includes title rows and empty rows. */
+function* parseRowBatches(text: string, delimiter: string): Generator<CsvRow[]> {
+  let offset = 0;
+  for (let firstRowNumber = 1; offset < text.length; firstRowNumber += PARSED_ROWS_PER_BATCH) {
+    const { data, errors, meta } = parseRows(text, delimiter, PARSED_ROWS_PER_BATCH, offset);
+    const [quoteError] = errors;
+    if (quoteError) {
+      const rowNumber = firstRowNumber + (quoteError.row ?? 0);
+      throw new CsvError(`Row ${rowNumber} has a quotation mark (") that is misplaced or never closed.`);
+    }
+    if (data.some((cells) => cells.length > MAX_COLUMNS)) {
+      throw new CsvError(`This file has more than ${MAX_COLUMNS} columns. Remove the ones that you do not need.`);
+    }
+    yield data.map((cells, index) => ({ rowNumber: firstRowNumber + index, cells }));
+    // Papa Parse drops a leading byte order mark and leaves it out of meta.cursor.
+    offset += meta.cursor + (text[offset] === Papa.BYTE_ORDER_MARK ? 1 : 0);
+  }
 }
 
 /** Expected headers decide. Without any, the header is the row with the most cells that hold words but no digits. */
@@ -68,8 +89,11 @@ function locateHeader(text: string, expectedHeaders: string[]): { delimiter: str
     .sort((a, b) => b.expectedCount - a.expectedCount || b.labelCount - a.labelCount || a.rowIndex - b.rowIndex)[0];
 }
 
-/** Finds the delimiter and the header row, with the help of any `expectedHeaders` in the file. Throws CsvError. */
-export function readCsvTable(bytes: ArrayBuffer, expectedHeaders: string[]): CsvTable {
+/**
+ * Finds the delimiter and the header row, with the help of any `expectedHeaders` in the file.
+ * Yields the table in batches of rows, so that the caller can pause between them. Throws CsvError.
+ */
+export function* readCsvBatches(bytes: ArrayBuffer, expectedHeaders: string[]): Generator<CsvTable> {
   // Excel does not show a leading "sep=;" line as a row.
   const text = decodeUtf8(bytes).replace(/^sep=.\r?\n/, '');
   const header = locateHeader(text, expectedHeaders);
@@ -77,22 +101,22 @@ export function readCsvTable(bytes: ArrayBuffer, expectedHeaders: string[]): Csv
     throw new CsvError('This file has no header row. Add a row that names each column.');
   }
 
-  const { data, errors, meta } = parseRows(text, header.delimiter, MAX_PARSED_ROWS);
-  const [quoteError] = errors;
-  if (quoteError) {
-    throw new CsvError(`Row ${(quoteError.row ?? 0) + 1} has a quotation mark (") that is misplaced or never closed.`);
+  let headers: string[] | undefined;
+  let parsedRowCount = 0;
+  let rowCount = 0;
+  for (const batch of parseRowBatches(text, header.delimiter)) {
+    headers ??= (batch[header.rowIndex]?.cells ?? []).map(readCell);
+    const rows = batch.filter(
+      ({ rowNumber, cells }) => rowNumber > header.rowIndex + 1 && cells.some((cell) => cell.trim() !== ''),
+    );
+    parsedRowCount += batch.length;
+    rowCount += rows.length;
+    if (parsedRowCount > MAX_PARSED_ROWS || rowCount > MAX_CSV_ROWS) {
+      const message = `This file has more than ${MAX_CSV_ROWS.toLocaleString('en')} rows. Split it into smaller files.`;
+      throw new CsvError(message, 'payload_too_large');
+    }
+    yield { headers, rows };
   }
-  if (data.some((cells) => cells.length > MAX_COLUMNS)) {
-    throw new CsvError(`This file has more than ${MAX_COLUMNS} columns. Remove the ones that you do not need.`);
-  }
-  const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells }))
-    .filter(({ cells }, index) => index > header.rowIndex && cells.some((cell) => cell.trim() !== ''));
-  if (meta.truncated || rows.length > MAX_CSV_ROWS) {
-    const message = `This file has more than ${MAX_CSV_ROWS.toLocaleString('en')} rows. Split it into smaller files.`;
-    throw new CsvError(message, 'payload_too_large');
-  }
-  return { headers: (data[header.rowIndex] ?? []).map(readCell), rows };
 }
 
 /** Returns the trimmed text of a cell, without the apostrophe that `formatCsvRows` adds. */
@@ -112,7 +136,7 @@ export function formatCsv(rows: (string | number)[][]): string {
   return Papa.BYTE_ORDER_MARK + formatCsvRows(rows);
 }
 
-/** The inverse of `readCsvTable`: cells stay exactly as they were read. */
+/** The inverse of `readCsvBatches`: cells stay exactly as they were read. */
 export function serializeCsvTable({ headers, rows }: CsvTable): string {
   return Papa.unparse([headers, ...rows.map(({ cells }) => cells)]);
 }

@@ -52,6 +52,18 @@ describe('reading', () => {
   });
 
   test.each([
+    ['plain rows', `${ROW}\n`],
+    ['line breaks in cells', `${ROW.replace('Sol', '"Two\nlines"')}\r\n`],
+    ['a BOM before each row', `\uFEFF${ROW}\n`],
+  ])('reads each row once in a file of several batches with %s', (_, line) => {
+    const results = parseCsv(`${HEADER}\n${line.repeat(1200)}`);
+
+    expect(results.map(({ rowNumber, point }) => [rowNumber, point?.city])).toEqual(
+      Array.from({ length: 1200 }, (_value, index) => [index + 2, 'Madrid']),
+    );
+  });
+
+  test.each([
     [',-3.7', 'Latitude is missing.'],
     ['91,-3.7', 'Latitude “91” is not valid. Enter a latitude from -90 to 90.'],
     ['40.41,3.7 W', 'Longitude “3.7 W” is not valid. Enter a longitude from -180 to 180.'],
@@ -67,6 +79,7 @@ describe('reading', () => {
     ['The columns “lat” and “Latitude” mean the same', FILE.replace('hours', 'hours,Latitude')],
     ['This file has more than 500 columns', HEADER + ','.repeat(500)],
     ['Row 3 has a quotation mark', `${FILE}"${ROW}\n${ROW}`],
+    ['Row 1202 has a quotation mark', `${HEADER}\n${`${ROW}\n`.repeat(1200)}"${ROW}`],
   ])('refuses a file with the message: %s', (message, text) => {
     expect(() => parseCsv(text)).toThrow(message);
   });

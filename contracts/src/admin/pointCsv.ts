@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { foldSearchText } from '../rules/text';
-import { CsvError, formatCsv, formatCsvRows, readCell, readCsvTable, type CsvRow, type CsvTable } from './csv';
+import { CsvError, formatCsv, formatCsvRows, readCell, readCsvBatches, type CsvRow, type CsvTable } from './csv';
 import { formatOsmHours } from './osmHours';
 import { osmHoursSchema, type PointImportQuery } from './pointImport';
 import { pointFormSchema, type AdminPoint, type NewPoint } from './points';
@@ -52,9 +52,14 @@ export function findFieldHeaders(headers: string[], field: PointCsvField, query:
   return headers.filter((header) => acceptedKeys.includes(foldSearchText(header)));
 }
 
-export function readPointTable(bytes: ArrayBuffer, query: PointImportQuery = {}): CsvTable {
+export function readPointBatches(bytes: ArrayBuffer, query: PointImportQuery = {}): Iterable<CsvTable> {
   const expectedHeaders = POINT_CSV_FIELDS.flatMap((field) => listAcceptedHeaders(field, query));
-  return readCsvTable(bytes, expectedHeaders);
+  return readCsvBatches(bytes, expectedHeaders);
+}
+
+export function readPointTable(bytes: ArrayBuffer, query: PointImportQuery = {}): CsvTable {
+  const batches = [...readPointBatches(bytes, query)];
+  return { headers: batches[0]?.headers ?? [], rows: batches.flatMap(({ rows }) => rows) };
 }
 
 /** Returns -1 for a column that the file lacks and a default replaces. */

@@ -4,7 +4,7 @@ import {
   CsvError,
   formatPointCsvHeader,
   formatPointCsvRows,
-  readPointTable,
+  readPointBatches,
   splitIntoBatches,
   type ImportedPoint,
   type PointImportQuery,
@@ -35,11 +35,13 @@ async function* iterateBatches<Row>(rows: Row[]): AsyncGenerator<Row[]> {
 }
 
 async function parseFile(file: ArrayBuffer, query: PointImportQuery): Promise<ParsedFile> {
-  const table = readPointTable(file, query);
-  const parseRow = createPointRowParser(table.headers, query);
   const parsedFile: ParsedFile = { points: [], errors: [] };
-  for await (const batch of iterateBatches(table.rows)) {
-    for (const row of batch) {
+  let parseRow: ReturnType<typeof createPointRowParser> | undefined;
+  for (const { headers, rows } of readPointBatches(file, query)) {
+    parseRow ??= createPointRowParser(headers, query);
+    // Lets other requests run between batches.
+    await setImmediate();
+    for (const row of rows) {
       const { point, error } = parseRow(row);
       if (point) {
         parsedFile.points.push(point);
