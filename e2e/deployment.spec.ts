@@ -83,15 +83,17 @@ test.describe('two replicas, one per TLS mode, that start together on an empty d
   });
 });
 
-test('the server bundle holds no development or test module', async () => {
-  const bundle = await readFile(new URL('../server/dist/main.js', import.meta.url), 'utf8');
+for (const entryName of ['main', 'jobMain']) {
+  test(`the server bundle ${entryName}.js holds no development or test module`, async () => {
+    const bundle = await readFile(new URL(`../server/dist/${entryName}.js`, import.meta.url), 'utf8');
 
-  // esbuild precedes each module with its path in a comment.
-  const modulePaths = bundle.match(/(?<=^\/\/ )\S+\.tsx?$/gm);
+    // esbuild precedes each module with its path in a comment.
+    const modulePaths = bundle.match(/(?<=^\/\/ )\S+\.tsx?$/gm);
 
-  expect(modulePaths).toContain('src/main.ts');
-  expect(modulePaths.filter((path) => /\b(?:dev|test|seed|fake|mock)/i.test(path))).toEqual([]);
-});
+    expect(modulePaths).toContain(`src/${entryName}.ts`);
+    expect(modulePaths.filter((path) => /\b(?:dev|test|seed|fake|mock)/i.test(path))).toEqual([]);
+  });
+}
 
 test('npm start lists the invalid variables', async () => {
   expect(await getScriptFailure('start', [], { PORT: 'eighty', SECRET_KEY: '' })).toMatchObject({
