@@ -27,20 +27,30 @@ interface ParsedFile {
 const ROWS_PER_BATCH = 500;
 
 /** Lets other requests run between batches. */
-async function* iterateBatches<Row>(rows: Row[]): AsyncGenerator<Row[]> {
-  for (const batch of splitIntoBatches(rows, ROWS_PER_BATCH)) {
+async function* iterateWithPauses<Batch>(batches: Iterable<Batch>): AsyncGenerator<Batch> {
+  for (const batch of batches) {
     await setImmediate();
     yield batch;
   }
 }
 
+function iterateBatches<Row>(rows: Row[]): AsyncGenerator<Row[]> {
+  return iterateWithPauses(splitIntoBatches(rows, ROWS_PER_BATCH));
+}
+
+/** Reads to the end, so that a malformed or oversized file is refused before the far slower validation of its rows. */
+async function readHeaders(file: ArrayBuffer, query: PointImportQuery): Promise<string[]> {
+  let headers: string[] = [];
+  for await (const batch of iterateWithPauses(readPointBatches(file, query))) {
+    headers = batch.headers;
+  }
+  return headers;
+}
+
 async function parseFile(file: ArrayBuffer, query: PointImportQuery): Promise<ParsedFile> {
+  const parseRow = createPointRowParser(await readHeaders(file, query), query);
   const parsedFile: ParsedFile = { points: [], errors: [] };
-  let parseRow: ReturnType<typeof createPointRowParser> | undefined;
-  for (const { headers, rows } of readPointBatches(file, query)) {
-    parseRow ??= createPointRowParser(headers, query);
-    // Lets other requests run between batches.
-    await setImmediate();
+  for await (const { rows } of iterateWithPauses(readPointBatches(file, query))) {
     for (const row of rows) {
       const { point, error } = parseRow(row);
       if (point) {
